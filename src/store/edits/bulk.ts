@@ -1,0 +1,44 @@
+import type { Edit } from "./edit";
+import { findById } from "../../model/lookup";
+import { timestamp } from "../../model/records";
+import type { ProductCalc } from "../../model/types";
+import type { ProductChange } from "../../pricing/bulk";
+
+export type BulkKind = "cost" | "prices" | "delete";
+
+export interface BulkChange {
+  kind: BulkKind;
+  before: ProductCalc[];
+  /** A product that is missing here is deleted. */
+  after: ProductCalc[];
+}
+
+export function bulkRevision(kind: BulkKind, changes: readonly ProductChange[]): BulkChange {
+  const updatedAt = timestamp();
+  return {
+    kind,
+    before: changes.map((change) => change.before),
+    after: changes.map((change) => ({ ...change.after, updatedAt })),
+  };
+}
+
+export function applyBulk({ before, after }: BulkChange): Edit {
+  return (data) => ({
+    ...data,
+    productCalcs: data.productCalcs.flatMap((product) =>
+      findById(before, product.id) ? (findById(after, product.id) ?? []) : product,
+    ),
+  });
+}
+
+/** A product that was edited or deleted since the bulk change keeps that later state. */
+export function undoBulk({ before, after }: BulkChange): Edit {
+  return (data) => {
+    const reverted = data.productCalcs.map((product) => {
+      const untouched = findById(after, product.id)?.updatedAt === product.updatedAt;
+      return (untouched && findById(before, product.id)) || product;
+    });
+    const deleted = before.filter(({ id }) => !findById(after, id) && !findById(reverted, id));
+    return { ...data, productCalcs: [...reverted, ...deleted] };
+  };
+}
