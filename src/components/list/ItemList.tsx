@@ -1,0 +1,27 @@
+import type { ReactNode, RefAttributes } from "react";
+import { FlatList, type FlatListProps, StyleSheet } from "react-native";
+
+import { size, space } from "../../theme";
+
+/** Room to scroll the last row out from under the add button. */
+export const LIST_END_PADDING = size.addButton + 2 * space.lg;
+
+/** Mounts only the rows near the screen, however long the list. */
+export function ItemList<Item>(
+  props: FlatListProps<Item> & RefAttributes<FlatList<Item>>,
+): ReactNode {
+  return (
+    <FlatList
+      initialNumToRender={7}
+      maxToRenderPerBatch={6}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: space.md, padding: space.lg, paddingBottom: LIST_END_PADDING },
+});

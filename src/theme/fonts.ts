@@ -1,0 +1,14 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
+import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
+import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
+import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
+import type { FontSource } from "expo-font";
+
+import { fontFamily } from "./tokens/scales";
+
+export const FONTS: Record<string, FontSource> = {
+  [fontFamily.regular]: Inter_400Regular,
+  [fontFamily.semibold]: Inter_600SemiBold,
+  [fontFamily.bold]: Inter_700Bold,
+  ...Ionicons.font,
+};

@@ -1,0 +1,60 @@
+import { createContext, use } from "react";
+import { StyleSheet } from "react-native";
+
+import { type Colors, colorsByScheme, type Scheme, size } from "./tokens/roles";
+import { space } from "./tokens/scales";
+import { scaledWidth } from "./tokens/typography";
+
+export { type Colors, radius, type Scheme, size, type Tint } from "./tokens/roles";
+export { space };
+
+export const SchemeContext = createContext<Scheme>("light");
+
+export function useColors(): Colors {
+  return colorsByScheme[use(SchemeContext)];
+}
+
+/** Returns a hook for a style sheet that is built once per colour scheme. */
+export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  build: (colors: Colors) => Styles,
+): () => Styles {
+  const sheets: Partial<Record<Scheme, Styles>> = {};
+  const sheetFor = (scheme: Scheme): Styles =>
+    (sheets[scheme] ??= StyleSheet.create(build(colorsByScheme[scheme])));
+  return () => sheetFor(use(SchemeContext));
+}
+
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  shrink: { flexShrink: 1 },
+  end: { marginLeft: "auto" },
+  fieldHigh: { minHeight: size.field, alignContent: "center" },
+  aboveList: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingTop: space.md,
+    paddingBottom: space.xs,
+  },
+  stack: { gap: space.md },
+  tight: { gap: space.xs },
+  row: { flexDirection: "row", alignItems: "center", gap: space.sm },
+  wrap: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: space.sm,
+    rowGap: space.xs,
+  },
+  /** Sides apart on one line, and one under the other when they do not fit. */
+  spread: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: space.sm,
+  },
+  /** The side of a spread that takes the spare width. */
+  lead: { flexGrow: 1, flexShrink: 1, flexBasis: scaledWidth(110) },
+  centredText: { textAlign: "center" },
+});
