@@ -1,0 +1,76 @@
+import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Icon } from "../components/Icon";
+import { Tappable } from "../components/Tappable";
+import { Text, TextScaleLimit } from "../components/Text";
+import { useTexts } from "../i18n";
+import { space, themedStyles } from "../theme";
+import type { TabRoutes } from "./routes";
+import { BAR_TEXT_SCALE } from "../theme/tokens/typography";
+
+const ICONS = { products: "pricetags", services: "people", settings: "settings" } as const;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const t = useTexts();
+  const styles = useStyles();
+
+  function open({ key, name }: { key: string; name: string }): void {
+    // A tab's own stack goes back to its first screen on this event.
+    navigation.emit({ type: "tabPress", target: key, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
+  return (
+    <TextScaleLimit value={BAR_TEXT_SCALE}>
+      <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+        {state.routes.map((route, index) => {
+          const name = route.name as keyof TabRoutes;
+          const active = index === state.index;
+          return (
+            <Tappable
+              key={route.key}
+              role="tab"
+              aria-selected={active}
+              onPress={() => open(route)}
+              style={styles.tab}
+              testID={`tab-${name}`}
+            >
+              <View collapsable={false} style={[styles.circle, active && styles.active]}>
+                <Icon
+                  name={active ? ICONS[name] : `${ICONS[name]}-outline`}
+                  size={22}
+                  tone={active ? "onAccent" : "secondaryText"}
+                />
+              </View>
+              <Text variant="strongCaption" tone={active ? "text" : "secondaryText"}>
+                {t.tabs[name]}
+              </Text>
+            </Tappable>
+          );
+        })}
+      </View>
+    </TextScaleLimit>
+  );
+}
+
+const CIRCLE = 38;
+
+const useStyles = themedStyles((colors) => ({
+  bar: {
+    flexDirection: "row",
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.bar,
+  },
+  tab: { flex: 1, alignItems: "center", gap: space.xxs, paddingVertical: 6 },
+  circle: {
+    width: CIRCLE,
+    height: CIRCLE,
+    borderRadius: CIRCLE / 2,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  active: { backgroundColor: colors.accent },
+}));
