@@ -3,9 +3,9 @@ import { type ReactNode, useState } from "react";
 import { Button, StyleSheet, Switch, Text, View } from "react-native";
 import { SafeAreaProvider, SafeAreaView } from "react-native-safe-area-context";
 
-import { App } from "../src/App";
 import { createMemoryStorage } from "./memoryStorage";
 import { sampleData } from "./sampleData";
+import { App } from "../src/App";
 
 interface Failures {
   reads: boolean;

@@ -1,6 +1,6 @@
-import type { AppData } from "../src/model/types";
 import { aProduct, priced } from "./builders";
 import { sampleData } from "./sampleData";
+import type { AppData } from "../src/model/types";
 
 const THINGS = [
   "Caneca",

@@ -1,5 +1,5 @@
-import type { AppData, ProductCalc } from "../src/model/types";
 import { aChannel, aCollaborator, aProduct, aProject, priced, someSettings } from "./builders";
+import type { AppData, ProductCalc } from "../src/model/types";
 
 const settings = someSettings({
   channels: [

@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
   grows: { flexGrow: 1 },
   content: { minHeight: size.button },
   label: textStyle("button"),
-  row: { flexDirection: "row", flexWrap: "wrap", gap: space.md },
+  row: { flexDirection: "row", alignItems: "center", flexWrap: "wrap", gap: space.md },
 });

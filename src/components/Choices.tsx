@@ -126,7 +126,7 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  segment: { flexGrow: 1, paddingHorizontal: 6, borderRadius: radius.tile },
+  segment: { flexGrow: 1, minWidth: "30%", paddingHorizontal: 6, borderRadius: radius.tile },
   selected: { backgroundColor: colors.accent, borderColor: colors.accent },
   label: { flexShrink: 1, textAlign: "center" },
 }));

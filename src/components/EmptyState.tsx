@@ -4,6 +4,7 @@ import { ScrollView, View } from "react-native";
 import { layout, space, themedStyles } from "../theme";
 import { Button } from "./Button";
 import { Icon, type IconName } from "./Icon";
+import { LIST_END_PADDING } from "./list/ItemList";
 import { Text } from "./Text";
 import type { Action } from "./TextLink";
 
@@ -42,7 +43,9 @@ const useStyles = themedStyles((colors) => ({
     alignItems: "center",
     justifyContent: "center",
     gap: space.lg,
-    padding: space.xl,
+    paddingHorizontal: space.xl,
+    // Keeps the button clear of an add button, and the whole centred.
+    paddingVertical: LIST_END_PADDING,
   },
   circle: {
     width: CIRCLE,

@@ -10,13 +10,19 @@ import { type Colors, type Tint, useColors } from "../theme";
 import {
   MAX_TEXT_SCALE,
   maxScaleOf,
+  PINNED_TEXT_SCALE,
   textStyle,
   type TextVariant,
 } from "../theme/tokens/typography";
 
 export type Tone = "text" | "secondaryText" | "accent" | "onAccent" | Tint;
 
-export const TextScaleLimit = createContext<number>(MAX_TEXT_SCALE);
+const TextScaleLimit = createContext<number>(MAX_TEXT_SCALE);
+
+/** Wraps what does not scroll. Large text grows less there, to leave room for the content. */
+export function Pinned({ children }: { children: ReactNode }): ReactNode {
+  return <TextScaleLimit value={PINNED_TEXT_SCALE}>{children}</TextScaleLimit>;
+}
 
 export function toneColor(colors: Colors, tone: Tone): string {
   return tone in colors.tint ? colors.tint[tone as Tint].ink : colors[tone as Exclude<Tone, Tint>];

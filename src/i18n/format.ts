@@ -17,7 +17,9 @@ function digitsOf(scaled: number, decimals: number, shownDecimals = decimals): s
     .padStart(decimals, "0")
     .replace(/0+$/, "")
     .padEnd(shownDecimals, "0");
-  return wholeNumbers.format(Math.floor(size / one)) + (fraction && `,${fraction}`);
+  const whole = Math.floor(size / one);
+  // On Android each call to Intl crosses into Java.
+  return (whole < 1000 ? String(whole) : wholeNumbers.format(whole)) + (fraction && `,${fraction}`);
 }
 
 export const formatAmount = (cents: Cents): string => signOf(cents) + digitsOf(cents, 2);

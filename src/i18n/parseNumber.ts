@@ -23,7 +23,7 @@ const UNIT_TEXT: Record<NonNullable<NumberRule["unit"]>, RegExp> = {
 
 const MINUS = /^[-\u2010-\u2015\u2212] ?/;
 const ONE_DOT_GROUP = /^[1-9]\d{0,2}\.\d{3}$/;
-const UNGROUPED = /^(\d*)(?:[.,](\d*))?$/;
+const UNGROUPED = /^(?=[.,]?\d)(\d*)(?:[.,](\d*))?$/;
 const GROUPED = /^([1-9]\d{0,2}([., ])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
 
 function splitDigits(text: string, rule: NumberRule): Digits | NumberProblem {
@@ -31,7 +31,7 @@ function splitDigits(text: string, rule: NumberRule): Digits | NumberProblem {
   if (ONE_DOT_GROUP.test(text) && rule.unit !== "%") {
     return rule.maxDecimals === 3 ? "ambiguous" : { whole: text.replace(".", ""), fraction: "" };
   }
-  const ungrouped = text === "" ? null : UNGROUPED.exec(text);
+  const ungrouped = UNGROUPED.exec(text);
   if (ungrouped) return { whole: ungrouped[1] ?? "", fraction: ungrouped[2] ?? "" };
   const grouped = GROUPED.exec(text);
   if (grouped) return { whole: (grouped[1] ?? "").replace(/\D/g, ""), fraction: grouped[3] ?? "" };
@@ -45,7 +45,11 @@ function hasTooManyDecimals(fraction: string, rule: NumberRule): boolean {
 
 /** Reads a number as Brazilians type or paste it, or names what is wrong with it. */
 export function parseNumber(typed: string, rule: NumberRule): ParsedNumber {
-  const text = typed.replace(INVISIBLE_MARKS, "").replace(/\s+/g, " ").trim();
+  // Any space may group thousands, but a tab or a line break parts two cells of a spreadsheet.
+  const text = typed
+    .replace(INVISIBLE_MARKS, "")
+    .replace(/[^\S\t\r\n]+/g, " ")
+    .trim();
   // A lone separator is the first key of ",5".
   if (/^[.,]?$/.test(text)) return rule.required ? { problem: "required" } : { value: 0 };
 

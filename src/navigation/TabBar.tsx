@@ -4,11 +4,10 @@ import { View } from "react-native";
 
 import { Icon } from "../components/Icon";
 import { Tappable } from "../components/Tappable";
-import { Text, TextScaleLimit } from "../components/Text";
+import { Text, Pinned } from "../components/Text";
 import { useTexts } from "../i18n";
 import { space, themedStyles } from "../theme";
 import type { TabRoutes } from "./routes";
-import { BAR_TEXT_SCALE } from "../theme/tokens/typography";
 
 const ICONS = { products: "pricetags", services: "people", settings: "settings" } as const;
 
@@ -23,7 +22,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   }
 
   return (
-    <TextScaleLimit value={BAR_TEXT_SCALE}>
+    <Pinned>
       <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
         {state.routes.map((route, index) => {
           const name = route.name as keyof TabRoutes;
@@ -51,7 +50,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
           );
         })}
       </View>
-    </TextScaleLimit>
+    </Pinned>
   );
 }
 

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
+import { Platform } from "react-native";
 import { enableScreens } from "react-native-screens";
 
 import type { ServicesRoutes, SettingsRoutes, TabRoutes } from "./routes";
@@ -14,7 +15,7 @@ import { MaterialListScreen } from "../screens/settings/materials/MaterialListSc
 import { SettingsScreen } from "../screens/settings/SettingsScreen";
 
 // The default on phones. In a browser, it takes the other tabs out of the keyboard's reach.
-enableScreens();
+if (Platform.OS === "web") enableScreens();
 
 const SERVICES: ScreenTable<ServicesRoutes> = {
   Team: () => TeamScreen,

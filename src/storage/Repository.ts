@@ -46,13 +46,15 @@ export class Repository {
   }
 
   get status(): StorageStatus {
+    const newerVersion = this.data.settings.schemaVersion > SCHEMA_VERSION;
     return {
       readFailed: !this.restoreChecked || this.keys.some((stored) => !stored.hasLoaded),
-      newerVersion: this.data.settings.schemaVersion > SCHEMA_VERSION,
+      newerVersion,
       hasPending: this.keys.some((stored) => stored.hasPending),
       writeFailure: this.writeFailure,
       damaged: this.keys.flatMap(({ key, setAside, damage }) => {
-        const text = [...new Set([setAside, damage])].filter(Boolean).join("\n\n");
+        // What a newer version wrote is unfamiliar, not damaged.
+        const text = [...new Set([setAside, !newerVersion && damage])].filter(Boolean).join("\n\n");
         return text ? [{ key, text }] : [];
       }),
     };

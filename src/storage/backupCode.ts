@@ -78,10 +78,10 @@ function contentsOf(json: unknown): Omit<Backup, "code"> {
     if (damage) throw new Refused("altered");
     return value;
   };
-  const settings = whole("settings");
-  if (settings.schemaVersion > SCHEMA_VERSION) throw new Refused("newer");
+  const { schemaVersion } = salvageValue("settings", json.settings).value;
+  if (schemaVersion > SCHEMA_VERSION) throw new Refused("newer");
   const data = {
-    settings,
+    settings: whole("settings"),
     productCalcs: whole("productCalcs"),
     collaborators: whole("collaborators"),
     projects: whole("projects"),

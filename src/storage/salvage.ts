@@ -1,4 +1,4 @@
-import * as z from "zod/mini";
+import { validate } from "zod/mini";
 
 import { isFields, itemKey } from "./applyChange";
 import { DEFAULT_SETTINGS, EMPTY_DATA } from "../model/defaults";
@@ -22,7 +22,7 @@ function sortItems(items: unknown[], list: keyof typeof ITEM_SCHEMAS): Sorted {
   const invalid: unknown[] = [];
   for (const item of items) {
     const key = itemKey(item);
-    if (z.validate(ITEM_SCHEMAS[list], item) && !valid.has(key)) valid.set(key, item);
+    if (validate(ITEM_SCHEMAS[list], item) && !valid.has(key)) valid.set(key, item);
     else invalid.push(item);
   }
   return { valid: [...valid.values()], invalid };
@@ -39,7 +39,7 @@ function sortSettings(stored: Record<string, unknown>): Sorted {
       const items = sortItems(value, name as keyof typeof ITEM_SCHEMAS);
       valid[name] = items.valid;
       if (!isEmpty(items.invalid)) invalid[name] = items.invalid;
-    } else if (value !== undefined && !z.validate(schema, value)) {
+    } else if (value !== undefined && !validate(schema, value)) {
       invalid[name] = value;
       delete valid[name];
     }

@@ -1,7 +1,7 @@
 import { createContext, use } from "react";
 import { StyleSheet } from "react-native";
 
-import { type Colors, colorsByScheme, type Scheme, size } from "./tokens/roles";
+import { type Colors, colorsByScheme, type Scheme } from "./tokens/roles";
 import { space } from "./tokens/scales";
 import { scaledWidth } from "./tokens/typography";
 
@@ -29,7 +29,6 @@ export const layout = StyleSheet.create({
   grow: { flexGrow: 1 },
   shrink: { flexShrink: 1 },
   end: { marginLeft: "auto" },
-  fieldHigh: { minHeight: size.field, alignContent: "center" },
   aboveList: {
     gap: space.sm,
     paddingHorizontal: space.lg,

@@ -1,20 +1,19 @@
 import { DarkTheme, DefaultTheme, type Theme } from "@react-navigation/native";
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from "react-native-paper";
+import { configureFonts, type ProviderProps } from "react-native-paper";
 
 import { colorsByScheme, type Scheme } from "./tokens/roles";
 import { fontFamily } from "./tokens/scales";
 
-export function paperTheme(scheme: Scheme): MD3Theme {
-  const base = scheme === "dark" ? MD3DarkTheme : MD3LightTheme;
+/** Built from nothing: importing Paper's own themes would load every component that it has. */
+export function paperTheme(scheme: Scheme): ProviderProps["theme"] {
   const colors = colorsByScheme[scheme];
   const { accent, onAccent, accentSoft, card, text, border } = colors;
   return {
-    ...base,
+    dark: scheme === "dark",
     fonts: configureFonts({
       config: { fontFamily: fontFamily.regular, fontWeight: "400", letterSpacing: 0 },
     }),
     colors: {
-      ...base.colors,
       primary: accent,
       onPrimary: onAccent,
       primaryContainer: accentSoft,
@@ -29,6 +28,8 @@ export function paperTheme(scheme: Scheme): MD3Theme {
       onSurface: text,
       surfaceVariant: colors.field,
       onSurfaceVariant: colors.secondaryText,
+      surfaceDisabled: colors.field,
+      onSurfaceDisabled: colors.secondaryText,
       outline: border,
       outlineVariant: border,
       error: colors.tint.risk.ink,

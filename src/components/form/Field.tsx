@@ -73,6 +73,7 @@ export function Field(props: FieldProps): ReactNode {
   }
 
   const beside = labelAt === "side";
+  const sideLabel = <Text variant="heading">{label}</Text>;
   return (
     <View ref={frame} collapsable={false} style={styles.field}>
       <View style={beside ? styles.beside : styles.above}>
@@ -83,14 +84,14 @@ export function Field(props: FieldProps): ReactNode {
         )}
         {beside && (
           <View style={styles.sideLabel}>
-            <Text variant="heading">{label}</Text>
+            {sideLabel}
             {hint !== undefined && <Caption>{hint}</Caption>}
           </View>
         )}
         <View
           style={[
             styles.box,
-            beside && styles.sideBox,
+            beside && (before ? styles.sideBox : styles.narrowSideBox),
             focused && styles.focused,
             error !== undefined && styles.invalid,
           ]}
@@ -110,7 +111,7 @@ export function Field(props: FieldProps): ReactNode {
             onBlur={handleBlur}
             maxFontSizeMultiplier={maxScaleOf("field")}
             style={multiline ? styles.tallInput : styles.input}
-            contentStyle={styles.text}
+            contentStyle={multiline ? styles.tallText : styles.text}
             underlineStyle={styles.underline}
             {...inputProps}
           />
@@ -148,11 +149,13 @@ const useStyles = themedStyles((colors) => {
       backgroundColor: colors.field,
     },
     sideBox: { flexGrow: 1, width: scaledWidth(148) },
+    narrowSideBox: { flexGrow: 1, width: scaledWidth(120) },
     focused: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
     invalid: { borderColor: colors.tint.risk.ink, boxShadow: `0 0 0 1px ${colors.tint.risk.ink}` },
     input,
     tallInput: { ...input, height: 160 },
     text: { width: "100%", minWidth: 0 },
+    tallText: { paddingTop: space.md, paddingBottom: space.md },
     underline: { display: "none" },
   };
 });

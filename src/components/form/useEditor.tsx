@@ -42,7 +42,8 @@ function ExitGuard<Values extends FieldValues, Output>({
 }
 
 interface EditorOptions<Values extends FieldValues, Output> {
-  schema: z.ZodMiniType<Output, Values>;
+  /** Called at the first Save, so that a form opens without waiting for zod to load. */
+  schema: () => z.ZodMiniType<Output, Values>;
   defaultValues: DefaultValues<Values>;
   /** Returns false if the save was refused, and the form then stays as it is. */
   onSave: (output: Output) => boolean;
@@ -72,7 +73,7 @@ export function useEditor<Values extends FieldValues, Output>({
     unknown,
     Output
   >({
-    resolver: zodResolver(schema),
+    resolver: (...form) => zodResolver(schema())(...form),
     defaultValues,
   });
   const [finished, setFinished] = useState(false);

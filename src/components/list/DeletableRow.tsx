@@ -1,6 +1,7 @@
 import { type ReactNode, useRef, useState } from "react";
 import { Animated, type GestureResponderEvent, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import useLatestCallback from "use-latest-callback";
 
 import { useTexts } from "../../i18n";
 import { radius, space } from "../../theme";
@@ -32,6 +33,8 @@ export function DeletableRow({
   const [offset] = useState(() => new Animated.Value(0));
   const [swiping, setSwiping] = useState(false);
   const longPressed = useRef(false);
+  // The gesture is set up once, even when the row goes on to show another record.
+  const onSwiped = useLatestCallback(onDelete);
 
   const swipe = Gesture.Pan()
     .runOnJS(true)
@@ -40,7 +43,7 @@ export function DeletableRow({
     .onStart(() => setSwiping(true))
     .onUpdate(({ translationX }) => offset.setValue(Math.min(0, translationX)))
     .onEnd(({ translationX }, released) => {
-      if (released && translationX < -SWIPE_TO_DELETE) onDelete();
+      if (released && translationX < -SWIPE_TO_DELETE) onSwiped();
       Animated.timing(offset, { toValue: 0, duration: 160, useNativeDriver: false }).start(() =>
         setSwiping(false),
       );

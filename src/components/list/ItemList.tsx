@@ -6,13 +6,15 @@ import { size, space } from "../../theme";
 /** Room to scroll the last row out from under the add button. */
 export const LIST_END_PADDING = size.addButton + 2 * space.lg;
 
+export const ROWS_ON_SCREEN = 7;
+
 /** Mounts only the rows near the screen, however long the list. */
 export function ItemList<Item>(
   props: FlatListProps<Item> & RefAttributes<FlatList<Item>>,
 ): ReactNode {
   return (
     <FlatList
-      initialNumToRender={7}
+      initialNumToRender={ROWS_ON_SCREEN}
       maxToRenderPerBatch={6}
       windowSize={5}
       keyboardShouldPersistTaps="handled"

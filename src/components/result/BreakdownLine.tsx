@@ -62,6 +62,6 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: "flex-end",
     columnGap: space.xs,
   },
-  share: { minWidth: 44, textAlign: "right" },
+  share: { minWidth: 44, paddingLeft: space.xs, textAlign: "right" },
   meaning: { paddingLeft: SWATCH + space.sm },
 }));

@@ -20,7 +20,7 @@ export function TotalBar({ children, actions }: TotalBarProps): ReactNode {
   return (
     <View aria-live="polite" style={[layout.spread, styles.total]}>
       {children}
-      <View style={layout.row}>{actions}</View>
+      <View style={[layout.row, layout.end]}>{actions}</View>
     </View>
   );
 }

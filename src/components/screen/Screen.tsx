@@ -5,8 +5,7 @@ import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { layout, space, themedStyles } from "../../theme";
-import { BAR_TEXT_SCALE } from "../../theme/tokens/typography";
-import { TextScaleLimit } from "../Text";
+import { Pinned } from "../Text";
 import { FieldTracker, FieldTrackerContext } from "./FieldTracker";
 import { Header, type HeaderProps } from "./Header";
 
@@ -48,10 +47,10 @@ export function Screen({
       keyboardVerticalOffset={-bottomInset}
       style={styles.screen}
     >
-      <TextScaleLimit value={BAR_TEXT_SCALE}>
+      <Pinned>
         <Header title={title} subtitle={subtitle} icon={icon} actions={actions} />
         <Banner />
-      </TextScaleLimit>
+      </Pinned>
       <FieldTrackerContext value={fields}>
         {scrolls ? (
           <ScrollView
@@ -72,11 +71,11 @@ export function Screen({
           <View style={layout.fill}>{children}</View>
         )}
       </FieldTrackerContext>
-      <TextScaleLimit value={BAR_TEXT_SCALE}>
+      <Pinned>
         <View style={[footer ? styles.footer : null, { paddingBottom: bottomInset }]}>
           {footer && <View style={styles.footerContent}>{footer}</View>}
         </View>
-      </TextScaleLimit>
+      </Pinned>
     </KeyboardAvoidingView>
   );
 }

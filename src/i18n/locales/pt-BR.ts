@@ -278,7 +278,7 @@ export const ptBR = {
     activity: "Atividade do MEI",
     commerce: "Comércio",
     services: "Serviços",
-    mixed: "Os dois",
+    mixed: "Comércio e serviços",
     unitsHint: "Some todos os produtos que você vende, não só este.",
     estimate: (tax: Cents, share: Permille): string =>
       `Estimativa: ${formatMoney(tax)} por unidade, ${formatShare(share)} do preço.`,

@@ -29,8 +29,7 @@ export type TextVariant = keyof typeof ROLES;
 export const TEXT_ROLES: Record<TextVariant, TextRole> = ROLES;
 
 export const MAX_TEXT_SCALE = 2;
-/** Bars stay on screen, so they grow less, to leave room for the content. */
-export const BAR_TEXT_SCALE = 1.3;
+export const PINNED_TEXT_SCALE = 1.3;
 
 // Phones enlarge text by themselves. A browser leaves pixel sizes alone, so its setting is applied here.
 const browserScale =

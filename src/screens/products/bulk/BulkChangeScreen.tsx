@@ -73,9 +73,11 @@ function CostPreview({ products }: PreviewProps): ReactNode {
 
 function PricesPreview({ products }: PreviewProps): ReactNode {
   const t = useTexts();
-  const [onlyBehind, setOnlyBehind] = useState(false);
+
   const { changes: all, leftOut } = planSuggestedPrices(products, useProductSettings());
   const behind = all.filter((change) => change.wasBehind);
+  // A price set above its suggestion on purpose is not lowered along with those that fell behind.
+  const [onlyBehind, setOnlyBehind] = useState(behind.length > 0);
   const changes = onlyBehind ? behind : all;
   return (
     <PreviewScreen

@@ -1,11 +1,12 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useDeferredValue, useState } from "react";
 
 import { CalculatorBar } from "./CalculatorBar";
 import { CostsCard } from "./CostsCard";
 import { FeesCard } from "./FeesCard";
 import { GoalCard } from "./GoalCard";
 import { OtherCostsCard } from "./OtherCostsCard";
-import { blankProduct, productFormSchema, productValues } from "./productForm";
+import { blankProduct, productValues } from "./productForm";
+import { productFormSchema } from "./productFormSchema";
 import { ResultsCard } from "./ResultsCard";
 import { TaxesCard } from "./TaxesCard";
 import { TextField } from "../../../components/form/fields";
@@ -14,7 +15,7 @@ import { Screen } from "../../../components/screen/Screen";
 import { useTexts } from "../../../i18n";
 import type { ScreenProps } from "../../../navigation/routes";
 import { deleteProduct, saveProduct } from "../../../store/edits/products";
-import { useActions, useAppStore, useProductSettings } from "../../../store/hooks";
+import { useActions, useAppStore } from "../../../store/hooks";
 import { RecordActions } from "../../common/RecordActions";
 import { useDeletion } from "../../common/useDeletion";
 import { useOpenedRecord } from "../../common/useOpenedRecord";
@@ -28,11 +29,13 @@ export function CalculatorScreen({ route, navigation }: ScreenProps<"Calculator"
   const [base] = useState(() => source ?? blankProduct(store.getState().data.settings));
 
   const { control, getValues, setValue, save, finish, exitGuard } = useEditor({
-    schema: productFormSchema(base, useProductSettings()),
+    schema: () => productFormSchema(base, store.getState().data.settings),
     defaultValues: productValues(base),
     onSave: (product) => commit(saveProduct({ ...product, id })),
   });
   const form = { control, getValues, setValue, base };
+  // The cards below the fold mount just after the first paint.
+  const painted = useDeferredValue(true, false);
 
   const actions = isSaved && (
     <RecordActions
@@ -56,10 +59,14 @@ export function CalculatorScreen({ route, navigation }: ScreenProps<"Calculator"
       />
       <CostsCard form={form} autoFocus={!source} />
       <GoalCard form={form} />
-      <FeesCard form={form} />
-      <TaxesCard form={form} />
-      <OtherCostsCard form={form} />
-      <ResultsCard form={form} />
+      {painted && (
+        <>
+          <FeesCard form={form} />
+          <TaxesCard form={form} />
+          <OtherCostsCard form={form} />
+          <ResultsCard form={form} />
+        </>
+      )}
     </Screen>
   );
 }

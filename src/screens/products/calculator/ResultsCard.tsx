@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useDeferredValue } from "react";
 
 import type { FormPartProps } from "./ProductNumber";
 import { useCalculation, useResultActions } from "./useCalculation";
@@ -12,7 +12,8 @@ import { NextSteps } from "../result/NextSteps";
 function Results({ form }: FormPartProps): ReactNode {
   const t = useTexts();
   const { resultParams } = useResultActions(form);
-  const { product, outcome } = useCalculation(form);
+  // The bar has the figures that are watched while typing, and these follow it.
+  const { product, outcome } = useDeferredValue(useCalculation(form));
   const result = outcome?.result;
   const nextSteps = <NextSteps params={resultParams} />;
   return (

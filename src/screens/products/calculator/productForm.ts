@@ -1,6 +1,3 @@
-import * as z from "zod/mini";
-
-import { type FormProblem, nameText, refuse } from "../../../components/form/schema";
 import type { Editor } from "../../../components/form/useEditor";
 import { fieldText } from "../../../i18n/format";
 import { COUNT, MONEY, RATE } from "../../../i18n/numberRules";
@@ -9,7 +6,7 @@ import { DEFAULT_MARGIN_PCT } from "../../../model/defaults";
 import type { CostSheet, ProductInputs, ProductSettings, Settings } from "../../../model/types";
 import { fixedCostShare } from "../../../pricing/business";
 import { atOwnPrice, suggestedPrice } from "../../../pricing/product";
-import type { Outcome, PricingProblem } from "../../../pricing/solver";
+import type { Outcome } from "../../../pricing/solver";
 import { toReais } from "../../../pricing/units";
 
 /** In the order of the screen. */
@@ -162,31 +159,4 @@ export function calculate(
   const kept = suggests && values.keptFor === signature ? values.keptPrice : 0;
   const price = kept || toReais(outcome?.result?.price ?? 0);
   return { product: { ...inputs, price }, signature, refused, outcome };
-}
-
-const BLAME: Record<PricingProblem, [NumberName, FormProblem]> = {
-  needsCost: ["productCost", "costRequired"],
-  needsPrice: ["price", "priceRequired"],
-  impossible: ["targetMarginPct", "lowerTheMargin"],
-  tooLarge: ["targetMarginPct", "lowerTheMargin"],
-};
-
-export function productFormSchema(
-  base: ProductInputs,
-  settings: ProductSettings,
-): z.ZodMiniType<ProductOutput, ProductValues> {
-  return z.transform((values: ProductValues, context) => {
-    const name = nameText.safeParse(values.name);
-    for (const { message } of name.error?.issues ?? [])
-      refuse(context, message as FormProblem, ["name"]);
-
-    const { product, refused, outcome } = calculate(values, base, settings);
-    // The field itself names the cause.
-    for (const field of refused) refuse(context, "required", [field]);
-    if (outcome?.problem && product.price === 0) {
-      const [field, problem] = BLAME[outcome.problem];
-      refuse(context, problem, [field]);
-    }
-    return { ...product, name: name.data ?? "" };
-  });
 }

@@ -38,7 +38,7 @@ export function CostSheetScreen({ route, navigation }: ScreenProps<"CostSheet">)
   }
 
   const { control, save, finish, exitGuard } = useEditor({
-    schema: sheetSchema,
+    schema: () => sheetSchema,
     defaultValues: sheetValues(sheet ?? { lines: [], yield: 1, minutes: 0, hourlyPay }),
     onSave: handOver,
   });

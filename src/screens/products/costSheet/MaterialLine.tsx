@@ -1,14 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { lineSchema, type SheetControl } from "./sheetForm";
 import { Amount } from "../../../components/Amount";
 import { Divider } from "../../../components/Card";
-import { FieldRow } from "../../../components/form/FieldRow";
 import { ChoiceField, NumberField } from "../../../components/form/fields";
+import { Icon } from "../../../components/Icon";
 import { IconButton } from "../../../components/IconButton";
+import { Tappable } from "../../../components/Tappable";
 import { Caption, Text } from "../../../components/Text";
 import { useTexts } from "../../../i18n";
 import { QUANTITY } from "../../../i18n/numberRules";
@@ -16,7 +17,7 @@ import { findById } from "../../../model/lookup";
 import { lineCost } from "../../../pricing/costSheet";
 import { unitsLike } from "../../../pricing/measures";
 import { useSetting } from "../../../store/hooks";
-import { layout } from "../../../theme";
+import { layout, size, space } from "../../../theme";
 
 interface LineProps {
   control: SheetControl;
@@ -50,53 +51,70 @@ export function MaterialLine({
   return (
     <View style={layout.stack} testID="material-line">
       <View style={layout.spread}>
-        <View style={layout.lead}>
+        <Tappable
+          disabled={!material}
+          accessibilityHint={t.costSheet.edit(name)}
+          onPress={() => navigation.navigate("MaterialForm", { id: materialId })}
+          style={[layout.lead, styles.material]}
+          testID="material-edit"
+        >
           <Text variant="heading">{name}</Text>
-          {material && <Caption>{t.materials.pack(material)}</Caption>}
-        </View>
-        <View style={layout.row}>
           {material && (
-            <IconButton
-              icon="create-outline"
-              label={t.costSheet.edit(name)}
-              onPress={() => navigation.navigate("MaterialForm", { id: materialId })}
-              testID="material-edit"
-            />
+            <View style={layout.row}>
+              <Caption style={layout.shrink}>{t.materials.pack(material)}</Caption>
+              <Icon name="create-outline" size={16} />
+            </View>
           )}
+        </Tappable>
+        <LineCost control={control} index={index} />
+      </View>
+      <View style={styles.controls}>
+        <View style={layout.lead}>
+          <NumberField
+            control={control}
+            name={`lines.${index}.quantity`}
+            rule={QUANTITY}
+            unit={unit}
+            label={t.costSheet.quantityOf(name)}
+            labelAt="hidden"
+            placeholder={t.costSheet.quantity}
+          />
+        </View>
+        {units.some((other) => other !== unit) && (
+          <View style={styles.besideField}>
+            <ChoiceField
+              control={control}
+              name={`lines.${index}.unit`}
+              look="chip"
+              label={t.materials.unit}
+              options={units}
+              labelOf={(option) => option}
+            />
+          </View>
+        )}
+        <View style={[styles.besideField, layout.end]}>
           <IconButton
             icon="close"
+            look="bare"
             label={t.costSheet.remove(name)}
             onPress={onRemove}
             testID="material-remove"
           />
         </View>
       </View>
-      <FieldRow>
-        <NumberField
-          control={control}
-          name={`lines.${index}.quantity`}
-          rule={QUANTITY}
-          unit={unit}
-          label={t.costSheet.quantityOf(name)}
-          labelAt="hidden"
-          placeholder={t.costSheet.quantity}
-        />
-        <View style={[layout.spread, layout.fieldHigh]}>
-          {units.some((other) => other !== unit) && (
-            <ChoiceField
-              control={control}
-              name={`lines.${index}.unit`}
-              label={t.materials.unit}
-              options={units}
-              labelOf={(option) => option}
-            />
-          )}
-          <View style={layout.end}>
-            <LineCost control={control} index={index} />
-          </View>
-        </View>
-      </FieldRow>
       <Divider />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  material: { minHeight: size.touch },
+  controls: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "flex-start",
+    columnGap: space.sm,
+    marginTop: -space.sm,
+  },
+  besideField: { minHeight: size.field, justifyContent: "center" },
+});

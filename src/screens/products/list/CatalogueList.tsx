@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useRef, useState } from "react";
+import { type ReactElement, type ReactNode, useDeferredValue, useRef, useState } from "react";
 import { type FlatList, ScrollView, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
@@ -8,7 +8,8 @@ import type { Selection } from "./useSelection";
 import { Choices } from "../../../components/Choices";
 import { EmptyState } from "../../../components/EmptyState";
 import { SearchField } from "../../../components/form/SearchField";
-import { ItemList } from "../../../components/list/ItemList";
+import { ItemList, ROWS_ON_SCREEN } from "../../../components/list/ItemList";
+import { Pinned } from "../../../components/Text";
 import { TextLink } from "../../../components/TextLink";
 import { useTexts } from "../../../i18n";
 import { formatQuantity } from "../../../i18n/format";
@@ -29,6 +30,12 @@ export function CatalogueList({ entries, selection }: CatalogueListProps): React
   const { ids, select, toggle } = selection;
   const groups = groupByFilter(searchEntries(entries, query));
   const shown = groups[filter];
+  // A keystroke paints the rows in view first. The counts and the rows further down follow.
+  const settled = useDeferredValue(groups);
+  const rows =
+    settled === groups || shown.length < ROWS_ON_SCREEN
+      ? shown
+      : [...shown.slice(0, ROWS_ON_SCREEN), ...settled[filter].slice(ROWS_ON_SCREEN)];
   const hasTools = entries.length > PLAIN_UP_TO || query !== "" || filter !== "all";
   const filterNames = { ...t.health, ...t.filters };
 
@@ -47,49 +54,52 @@ export function CatalogueList({ entries, selection }: CatalogueListProps): React
 
   return (
     <GestureHandlerRootView>
-      {hasTools && (
-        <View style={layout.aboveList}>
-          <SearchField
-            label={t.products.search}
-            value={query}
-            onChangeText={(text) => narrow({ query: text })}
-          />
-          <ScrollView
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            keyboardShouldPersistTaps="handled"
-            style={styles.filters}
-            contentContainerStyle={styles.inset}
-          >
-            <Choices
-              look="chip"
-              label={t.products.filter}
-              options={FILTERS}
-              labelOf={(option) =>
-                `${filterNames[option]} ${formatQuantity(groups[option].length)}`
-              }
-              value={filter}
-              onChange={(option) => narrow({ filter: option })}
-              idPrefix="filter"
+      <Pinned>
+        {hasTools && (
+          <View style={layout.aboveList}>
+            <SearchField
+              label={t.products.search}
+              value={query}
+              onChangeText={(text) => narrow({ query: text })}
             />
-          </ScrollView>
-        </View>
-      )}
-      {ids && (
-        <View style={[layout.spread, styles.inset]}>
-          <TextLink
-            label={t.selection.all(shown.length)}
-            onPress={() => select(shown.map((entry) => entry.product.id))}
-            testID="select-all"
-          />
-          <TextLink label={t.selection.clear} onPress={() => select([])} testID="select-none" />
-        </View>
-      )}
+            <ScrollView
+              horizontal
+              showsHorizontalScrollIndicator={false}
+              keyboardShouldPersistTaps="handled"
+              style={styles.filters}
+              contentContainerStyle={styles.inset}
+            >
+              <Choices
+                look="chip"
+                label={t.products.filter}
+                options={FILTERS}
+                labelOf={(option) =>
+                  `${filterNames[option]} ${formatQuantity(settled[option].length)}`
+                }
+                value={filter}
+                onChange={(option) => narrow({ filter: option })}
+                idPrefix="filter"
+              />
+            </ScrollView>
+          </View>
+        )}
+        {ids && (
+          <View style={[layout.spread, styles.inset]}>
+            <TextLink
+              label={t.selection.all(shown.length)}
+              onPress={() => select(shown.map((entry) => entry.product.id))}
+              testID="select-all"
+            />
+            <TextLink label={t.selection.clear} onPress={() => select([])} testID="select-none" />
+          </View>
+        )}
+      </Pinned>
       {shown.length > 0 ? (
         <ItemList
           ref={list}
-          data={shown}
-          keyExtractor={(entry) => entry.product.id}
+          data={rows}
+          // By position, so that a search rewrites the mounted rows instead of replacing them.
+          keyExtractor={(_, index) => String(index)}
           renderItem={renderRow}
           testID="product-list"
         />

@@ -12,7 +12,7 @@ import { Icon } from "../../../components/Icon";
 import { IconButton } from "../../../components/IconButton";
 import { Collection } from "../../../components/list/Collection";
 import { Screen } from "../../../components/screen/Screen";
-import { Caption } from "../../../components/Text";
+import { Caption, Pinned } from "../../../components/Text";
 import { useTexts } from "../../../i18n";
 import { useData, useProductSettings } from "../../../store/hooks";
 import { layout } from "../../../theme";
@@ -52,7 +52,9 @@ export function ProductListScreen(): ReactNode {
       footer={selected && <SelectionBar selected={selected} />}
       scrolls={false}
     >
-      <UndoNotice />
+      <Pinned>
+        <UndoNotice />
+      </Pinned>
       <Collection
         isEmpty={isEmpty}
         empty={{ icon: "calculator-outline", ...t.products.empty, children: privacy }}

@@ -97,7 +97,7 @@ export function CollaboratorFormScreen({ route }: ScreenProps<"CollaboratorForm"
   const { id, source } = useOpenedRecord(route.params, (data) => data.collaborators);
   const projects = countUsingCollaborator(useData("projects"), id);
   const { control, setValue, save, finish, exitGuard } = useEditor({
-    schema: collaboratorFormSchema,
+    schema: () => collaboratorFormSchema,
     defaultValues: collaboratorValues(source),
     onSave: (details) => commit(saveCollaborator({ ...details, id })),
   });

@@ -33,7 +33,7 @@ export function ProjectFormScreen({ route, navigation }: ScreenProps<"ProjectFor
   const { id, source, isSaved } = useOpenedRecord(route.params, (data) => data.projects);
   const [defaultValues] = useState(() => projectValues(source, people));
   const { control, getValues, whenValid, save, finish, exitGuard } = useEditor({
-    schema: projectFormSchema,
+    schema: () => projectFormSchema,
     defaultValues,
     onSave: (project) => commit(saveProject({ ...projectToStore(project), id })),
   });

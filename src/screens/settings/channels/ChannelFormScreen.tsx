@@ -37,7 +37,7 @@ export function ChannelFormScreen({ route }: ScreenProps<"ChannelForm">): ReactN
   const start = source ?? (template && { ...template, bands: templateBands(template) });
 
   const { control, getValues, setValue, save, finish, exitGuard } = useEditor({
-    schema: channelFormSchema,
+    schema: () => channelFormSchema,
     defaultValues: channelValues(
       start?.name ?? "",
       start?.bands ?? NO_FEES,

@@ -41,7 +41,7 @@ export function MaterialFormScreen({ route }: ScreenProps<"MaterialForm">): Reac
   const inUse = source && (users > 0 || !deletable);
 
   const { control, save, finish, exitGuard } = useEditor({
-    schema: materialFormSchema,
+    schema: () => materialFormSchema,
     defaultValues: {
       name: source?.name ?? name ?? "",
       packPrice: fieldText(source?.packPrice, REQUIRED_MONEY),
