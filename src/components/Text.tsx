@@ -50,6 +50,8 @@ export function Text({ variant = "body", tone = "text", style, ...rest }: TextPr
   return (
     <NativeText
       maxFontSizeMultiplier={maxScaleOf(variant, limit)}
+      // Unlike View, Text does not pass aria-live on to Android.
+      accessibilityLiveRegion={rest["aria-live"] === "polite" ? "polite" : undefined}
       style={[base, style]}
       {...rest}
     />

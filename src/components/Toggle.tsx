@@ -26,7 +26,7 @@ export function Toggle({ label, value, onChange, testID }: ToggleProps): ReactNo
       {/* A system switch is lower than a thumb, so the space around it responds too. */}
       <Pressable aria-hidden tabIndex={-1} onPress={toggle} style={StyleSheet.absoluteFill} />
       <Switch
-        aria-label={label}
+        accessibilityLabel={label}
         value={value}
         onValueChange={toggle}
         color={colors.accent}

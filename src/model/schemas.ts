@@ -63,7 +63,7 @@ export const productSchema = z.object({
 
 export const collaboratorSchema = z.object({
   id,
-  name,
+  name: z.string(),
   role: z.string(),
   salary: amount,
   benefits: amount,
@@ -75,7 +75,7 @@ export const collaboratorSchema = z.object({
 
 export const projectSchema = z.object({
   id,
-  name,
+  name: z.string(),
   hours: z.array(z.object({ collaboratorId: id, hours: duration })),
   extraCosts: amount,
   createdAt: isoDate,

@@ -108,6 +108,9 @@ export class Repository {
   discardSetAside(key: DataKey): Promise<boolean> {
     return this.enqueue(async () => {
       const removed = await succeeds(this.storage.removeItem(setAsideKey(key)));
+      // With storage full, the text is still under its own key.
+      if (!this.status.newerVersion)
+        this.keys.find((stored) => stored.key === key)?.discardDamage();
       await this.sync("everything");
       return removed;
     });

@@ -47,6 +47,12 @@ export class StoredKey {
     this.pending = [];
   }
 
+  /** Has the next write replace the damaged text, with no copy of it kept. */
+  discardDamage(): void {
+    if (this.damage) this.pending.push({ before: this.value, after: this.value });
+    this.damage = null;
+  }
+
   /** Starts again from `stored`, with the pending changes on top. */
   rebase(stored: Value): void {
     this.value = this.pending.reduce(

@@ -90,7 +90,7 @@ describe("damage", () => {
     expect(app.stored("settings.damaged")).toEqual({ serviceTaxPct: "6", channels: [{ id: "x" }] });
   });
 
-  test("stays under its key while it cannot be set aside", async () => {
+  test("that cannot be set aside stays under its key, until it is discarded", async () => {
     const app = await openOn(
       { productCalcs: "[broken" },
       failing("setItem", "productCalcs.damaged"),
@@ -101,6 +101,9 @@ describe("damage", () => {
       writeFailure: "rejected",
       damaged: [{ text: "[broken" }],
     });
+
+    await app.actions.discardSetAside("productCalcs");
+    expect(namesOf(app.stored("productCalcs"))).toEqual(["Caneca"]);
   });
 
   test("joins what was set aside before", async () => {

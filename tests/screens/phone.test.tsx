@@ -46,6 +46,22 @@ test("a quote goes to the share sheet with no costs", async () => {
   });
 });
 
+test("a form opened while the keyboard is up ends above it", async () => {
+  const keyboard = (change, screenY) =>
+    act(async () =>
+      ["Will", "Did"].forEach((when) =>
+        DeviceEventEmitter.emit(`keyboard${when}${change}`, { endCoordinates: { screenY } }),
+      ),
+    );
+  await renderApp();
+  await keyboard("Show", 500);
+  await tap("product-new");
+  fireEvent(screen.getByTestId("screen"), "layout", { nativeEvent: { layout: { height: 800 } } });
+  expect(screen.getByTestId("screen")).toHaveStyle({ paddingBottom: 300 });
+  await keyboard("Hide", 800);
+  expect(screen.getByTestId("screen")).toHaveStyle({ paddingBottom: 0 });
+});
+
 if (onAndroid) {
   test("the system's Back asks before dropping edits", async () => {
     await renderApp();

@@ -1,11 +1,12 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useIsFocused } from "@react-navigation/native";
 import { createContext, type ReactNode, use, useState } from "react";
-import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { layout, space, themedStyles } from "../../theme";
 import { Pinned } from "../Text";
+import { AboveKeyboard } from "./AboveKeyboard";
 import { FieldTracker, FieldTrackerContext } from "./FieldTracker";
 import { Header, type HeaderProps } from "./Header";
 
@@ -41,12 +42,7 @@ export function Screen({
   const bottomInset = use(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
 
   return (
-    // Padding on Android too: an edge-to-edge window is not resized for the keyboard.
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-bottomInset}
-      style={styles.screen}
-    >
+    <AboveKeyboard bottomInset={bottomInset}>
       <Pinned>
         <Header title={title} subtitle={subtitle} icon={icon} actions={actions} />
         <Banner />
@@ -58,6 +54,7 @@ export function Screen({
             onLayout={() => fields.revealFocused()}
             onContentSizeChange={() => fields.revealFocused()}
             keyboardShouldPersistTaps="handled"
+            tabIndex={0}
           >
             <View
               ref={(view) => fields.attachContent(view)}
@@ -76,12 +73,11 @@ export function Screen({
           {footer && <View style={styles.footerContent}>{footer}</View>}
         </View>
       </Pinned>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  screen: { flex: 1, backgroundColor: colors.screen },
   content: { padding: space.lg, gap: space.md },
   footer: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
   footerContent: { paddingHorizontal: space.lg, paddingVertical: 10 },

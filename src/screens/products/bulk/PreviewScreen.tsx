@@ -51,6 +51,7 @@ export function PreviewScreen<Item>({
   return (
     <Screen title={t.bulk.actions[kind]} subtitle={t.bulk.preview} scrolls={false} footer={footer}>
       <ItemList
+        tabIndex={0}
         data={items}
         renderItem={({ item }) => renderRow(item)}
         ListHeaderComponent={

@@ -14,9 +14,10 @@ import { useTexts } from "../../../i18n";
 import { tidyNumber } from "../../../i18n/format";
 import type { CostSheet } from "../../../model/types";
 import { useReply } from "../../../navigation/reply";
+import { fixedCostShare } from "../../../pricing/business";
 import { sheetCost } from "../../../pricing/costSheet";
 import { toReais } from "../../../pricing/units";
-import { useSetting } from "../../../store/hooks";
+import { useProductSettings } from "../../../store/hooks";
 
 interface CostsCardProps extends FormPartProps {
   autoFocus: boolean;
@@ -28,8 +29,8 @@ export function CostsCard({ form, autoFocus }: CostsCardProps): ReactNode {
   const { control, setValue, base } = form;
   const { value: sheet, onChange: setSheet } = useController({ control, name: "costSheet" }).field;
   const coversFixedCosts = useWatch({ control, name: "coversFixedCosts" });
-  const materials = useSetting("materials");
-  const cost = sheet && sheetCost(sheet, materials);
+  const settings = useProductSettings();
+  const cost = sheet && sheetCost(sheet, settings.materials);
   const sheetText = tidyNumber(cost ? toReais(cost.unit) : base.productCost, RULES.productCost);
 
   const replyTo = useReply((next: CostSheet | null) => {
@@ -63,7 +64,9 @@ export function CostsCard({ form, autoFocus }: CostsCardProps): ReactNode {
         <ProductNumber form={form} name="packagingCost" />
         <ProductNumber form={form} name="indirectCost" />
       </FieldRow>
-      {coversFixedCosts && <Caption>{t.fixedCosts.notTwice}</Caption>}
+      {coversFixedCosts && fixedCostShare(settings) !== null && (
+        <Caption>{t.fixedCosts.notTwice}</Caption>
+      )}
     </Card>
   );
 }

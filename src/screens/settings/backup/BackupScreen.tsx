@@ -46,7 +46,7 @@ export function BackupScreen(): ReactNode {
       {incomplete && <Notice tint="risk" icon="alert-circle" title={texts.incomplete} />}
       {!incomplete && !backup && (
         <View style={layout.row}>
-          <ActivityIndicator color={accent} aria-label={texts.making} />
+          <ActivityIndicator color={accent} accessibilityLabel={texts.making} />
           <Text style={layout.shrink}>{texts.making}</Text>
         </View>
       )}
