@@ -1,5 +1,5 @@
 import type { ReactNode, RefAttributes } from "react";
-import { FlatList, type FlatListProps, StyleSheet } from "react-native";
+import { FlatList, type FlatListProps, StyleSheet, View } from "react-native";
 
 import { size, space } from "../../theme";
 
@@ -7,6 +7,8 @@ import { size, space } from "../../theme";
 export const LIST_END_PADDING = size.addButton + 2 * space.lg;
 
 export const ROWS_ON_SCREEN = 7;
+
+const Gap = (): ReactNode => <View style={styles.gap} />;
 
 /** Mounts only the rows near the screen, however long the list. */
 export function ItemList<Item>(
@@ -17,6 +19,8 @@ export function ItemList<Item>(
       initialNumToRender={ROWS_ON_SCREEN}
       maxToRenderPerBatch={6}
       windowSize={5}
+      ItemSeparatorComponent={Gap}
+      ListHeaderComponentStyle={styles.gap}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       {...props}
@@ -25,5 +29,6 @@ export function ItemList<Item>(
 }
 
 const styles = StyleSheet.create({
-  content: { gap: space.md, padding: space.lg, paddingBottom: LIST_END_PADDING },
+  gap: { paddingBottom: space.md },
+  content: { padding: space.lg, paddingBottom: LIST_END_PADDING },
 });
