@@ -112,6 +112,9 @@ test("a backup code brings everything back after all data is deleted", async ({ 
   await app.fill({ backupCode: code.slice(0, -20) });
   await app.tap("restore");
   await expect(app.text("The code is cut short")).toBeVisible();
+  await app.get("field-backupCode").press("ControlOrMeta+End");
+  await page.keyboard.insertText(code.slice(-20));
+  await app.tap("restore", "cancel");
   await app.fill({
     backupCode: `[10:15] Loja: my backup\n${code.replace(/.{40}/g, "$&\n")}\nthanks`,
   });

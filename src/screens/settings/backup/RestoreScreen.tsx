@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from "react";
 
+import { CodeField } from "./CodeField";
 import { describeContents } from "./contents";
 import { Button } from "../../../components/Button";
 import { useConfirm } from "../../../components/dialog/ConfirmDialog";
-import { Field } from "../../../components/form/Field";
 import { Screen } from "../../../components/screen/Screen";
 import { Text } from "../../../components/Text";
 import { useBusy } from "../../../components/useBusy";
@@ -56,16 +56,10 @@ export function RestoreScreen({ route, navigation }: ScreenProps<"Restore">): Re
       footer={<Button label={texts.review} busy={busy} onPress={review} testID="restore" />}
     >
       <Text tone="secondaryText">{texts.intro}</Text>
-      <Field
-        multiline
-        label={t.backup.title}
-        placeholder={texts.placeholder}
-        value={pasted}
+      <CodeField
+        text={pasted}
         onChangeText={handleText}
         error={problem && texts.problems[problem]}
-        autoCapitalize="none"
-        autoCorrect={false}
-        testID="field-backupCode"
       />
     </Screen>
   );
