@@ -141,18 +141,19 @@ export class Repository {
       }),
     );
 
-    const { newerVersion, readFailed, hasPending } = this.status;
+    const { newerVersion, hasPending } = this.status;
     if (newerVersion || !noRestoreLeft) {
       this.writeFailure = hasPending ? "rejected" : null;
       return;
     }
 
+    // Until the version has been read, what looks damaged may be a newer format.
+    const mayRepair = this.keys.some(({ key, hasLoaded }) => key === "settings" && hasLoaded);
     let failure: StorageStatus["writeFailure"] = null;
     for (const stored of this.keys) {
-      // Until the version has been read, what looks damaged may be a newer format.
-      if (!stored.hasPending && (!stored.damage || readFailed)) continue;
+      if (!stored.hasPending && !stored.damage) continue;
       try {
-        await stored.write();
+        await stored.write({ mayRepair });
       } catch (error) {
         if (stored.hasPending) failure = error instanceof KeyFullError ? "keySize" : "rejected";
       }

@@ -68,14 +68,16 @@ export class StoredKey {
     const text = await this.storage.getItem(this.key);
     if (text === this.lastText) return;
     const { value, damage } = salvageText(this.key, text);
-    this.rebase(value);
+    // When nothing under the key is usable any more, the copy in memory is the best there is.
+    if (!this.hasLoaded || !damage || damage !== text) this.rebase(value);
     this.damage = damage;
     this.lastText = text;
   }
 
   /** Never blind: it reads first, and sets any damaged text aside before replacing it. */
-  async write(): Promise<void> {
+  async write({ mayRepair }: { mayRepair: boolean }): Promise<void> {
     await this.read();
+    if (this.damage && !mayRepair) throw new Error(`${this.key} holds unfamiliar data`);
     if (this.damage) await this.putAside(this.damage);
     const written = this.pending.length;
     const text = JSON.stringify(this.value);

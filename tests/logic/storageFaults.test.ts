@@ -106,6 +106,14 @@ describe("damage", () => {
     expect(namesOf(app.stored("productCalcs"))).toEqual(["Caneca"]);
   });
 
+  test("that appears while the app runs is mended from memory", async () => {
+    const app = await openOn({ productCalcs: [mug] });
+    app.storage.items.set("productCalcs", "[broken");
+    await app.actions.refresh();
+    expect(app.stored("productCalcs")).toEqual([mug]);
+    expect(app.storage.items.get("productCalcs.damaged")).toBe("[broken");
+  });
+
   test("joins what was set aside before", async () => {
     const app = await openOn({ projects: "[second", "projects.damaged": "[first" });
     expect(app.storage.items.get("projects.damaged")).toBe("[first\n\n[second");
@@ -183,6 +191,13 @@ describe("a newer schemaVersion", () => {
       data: { productCalcs: [mug] },
     });
     expect(app.storage.items).toEqual(createMemoryStorage(newer).items);
+  });
+
+  test("that cannot be read still keeps its records in place", async () => {
+    const app = await openOn(newer, failing("getItem", "settings"));
+    await app.save(saveProduct(candle));
+    expect(app.storage.items).toEqual(createMemoryStorage(newer).items);
+    expect(app.state().status.writeFailure).toBe("rejected");
   });
 
   test("written by another tab stops this one's writes too", async () => {
