@@ -40,7 +40,7 @@ export function Button({
       maxFontSizeMultiplier={maxScaleOf("button")}
       style={[styles.button, grows && styles.grows]}
       contentStyle={styles.content}
-      labelStyle={styles.label}
+      labelStyle={[styles.label, grows && !icon && styles.snugLabel]}
       testID={testID}
     >
       {label}
@@ -62,5 +62,6 @@ const styles = StyleSheet.create({
   grows: { flexGrow: 1 },
   content: { minHeight: size.button },
   label: textStyle("button"),
+  snugLabel: { marginHorizontal: space.md },
   row: { flexDirection: "row", alignItems: "center", flexWrap: "wrap", gap: space.md },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 
-import { layout, space, themedStyles } from "../theme";
+import { circle, layout, space, themedStyles } from "../theme";
 import { Button } from "./Button";
 import { Icon, type IconName } from "./Icon";
 import { LIST_END_PADDING } from "./list/ItemList";
@@ -35,8 +35,6 @@ export function EmptyState({ icon, title, text, action, children }: EmptyStatePr
   );
 }
 
-const CIRCLE = 104;
-
 const useStyles = themedStyles((colors) => ({
   content: {
     flexGrow: 1,
@@ -47,12 +45,5 @@ const useStyles = themedStyles((colors) => ({
     // Keeps the button clear of an add button, and the whole centred.
     paddingVertical: LIST_END_PADDING,
   },
-  circle: {
-    width: CIRCLE,
-    height: CIRCLE,
-    borderRadius: CIRCLE / 2,
-    alignItems: "center",
-    justifyContent: "center",
-    backgroundColor: colors.accentSoft,
-  },
+  circle: { ...circle(104), backgroundColor: colors.accentSoft },
 }));

@@ -1,12 +1,12 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 
 import { Icon } from "../components/Icon";
 import { Tappable } from "../components/Tappable";
 import { Text, Pinned } from "../components/Text";
 import { useTexts } from "../i18n";
-import { space, themedStyles } from "../theme";
+import { circle, space, themedStyles } from "../theme";
 import type { TabRoutes } from "./routes";
 
 const ICONS = { products: "pricetags", services: "people", settings: "settings" } as const;
@@ -30,7 +30,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
           return (
             <Tappable
               key={route.key}
-              role="tab"
+              // VoiceOver has no trait for a tab.
+              role={Platform.OS === "ios" ? "button" : "tab"}
               aria-selected={active}
               onPress={() => open(route)}
               style={styles.tab}
@@ -54,8 +55,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   );
 }
 
-const CIRCLE = 38;
-
 const useStyles = themedStyles((colors) => ({
   bar: {
     flexDirection: "row",
@@ -64,12 +63,6 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.bar,
   },
   tab: { flex: 1, alignItems: "center", gap: space.xxs, paddingVertical: 6 },
-  circle: {
-    width: CIRCLE,
-    height: CIRCLE,
-    borderRadius: CIRCLE / 2,
-    alignItems: "center",
-    justifyContent: "center",
-  },
+  circle: circle(38),
   active: { backgroundColor: colors.accent },
 }));

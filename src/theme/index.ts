@@ -1,5 +1,5 @@
 import { createContext, use } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, type ViewStyle } from "react-native";
 
 import { type Colors, colorsByScheme, type Scheme } from "./tokens/roles";
 import { space } from "./tokens/scales";
@@ -22,6 +22,17 @@ export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   const sheetFor = (scheme: Scheme): Styles =>
     (sheets[scheme] ??= StyleSheet.create(build(colorsByScheme[scheme])));
   return () => sheetFor(use(SchemeContext));
+}
+
+/** A round frame with its content centred. */
+export function circle(diameter: number): ViewStyle {
+  return {
+    width: diameter,
+    height: diameter,
+    borderRadius: diameter / 2,
+    alignItems: "center",
+    justifyContent: "center",
+  };
 }
 
 export const layout = StyleSheet.create({
@@ -53,7 +64,7 @@ export const layout = StyleSheet.create({
     justifyContent: "space-between",
     columnGap: space.sm,
   },
-  /** The side of a spread that takes the spare width. */
-  lead: { flexGrow: 1, flexShrink: 1, flexBasis: scaledWidth(110) },
+  /** The side of a spread that takes the spare width. If it could shrink, Yoga would never wrap it. */
+  lead: { flexGrow: 1, maxWidth: "100%", flexBasis: scaledWidth(110) },
   centredText: { textAlign: "center" },
 });

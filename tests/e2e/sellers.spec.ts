@@ -31,7 +31,10 @@ test("a lower price that pays more is offered in one tap", async ({ app }) => {
   await expect(app.get("advice")).toContainText(
     "R$ 79,99 leaves R$ 18,49. R$ 85,00 leaves R$ 16,10",
   );
-  await app.tap("explain", "compare-channels", "advice-use");
+  await app.tap("what-if");
+  await app.fill({ discount: "6" });
+  await expect(app.get("discount")).toContainText("12,6% fewer sales");
+  await app.tap("back", "explain", "compare-channels", "advice-use");
   await expect(app.get("field-price")).toHaveValue("79,99");
   await expect(app.get("advice")).toHaveCount(0);
 });

@@ -3,7 +3,7 @@ import { Keyboard, StyleSheet, View } from "react-native";
 
 import { lightTap } from "../../device/haptics";
 import { useTexts } from "../../i18n";
-import { layout, space } from "../../theme";
+import { circle, layout, space } from "../../theme";
 import { Button, ButtonRow } from "../Button";
 import { Icon, type IconName } from "../Icon";
 import { useTintStyles } from "../Tag";
@@ -91,13 +91,6 @@ function ConfirmDialog({
 }
 
 const styles = StyleSheet.create({
-  circle: {
-    alignSelf: "center",
-    alignItems: "center",
-    justifyContent: "center",
-    width: 60,
-    height: 60,
-    borderRadius: 30,
-  },
+  circle: { ...circle(60), alignSelf: "center" },
   buttons: { marginTop: space.sm },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Modal, ScrollView } from "react-native";
+import { Modal, ScrollView, useWindowDimensions } from "react-native";
 import { Dialog } from "react-native-paper";
 
 import { radius, space, themedStyles } from "../../theme";
@@ -16,6 +16,9 @@ interface DialogFrameProps {
  */
 export function DialogFrame({ label, onClose, children }: DialogFrameProps): ReactNode {
   const styles = useStyles();
+  // Numbers, not percentages: on iOS Paper splits these between two nested views.
+  const { width, height } = useWindowDimensions();
+  const bounds = { width: Math.min(400, width * 0.9), maxHeight: height * 0.8 };
   return (
     <Modal
       transparent
@@ -24,7 +27,13 @@ export function DialogFrame({ label, onClose, children }: DialogFrameProps): Rea
       aria-label={label}
       onRequestClose={onClose}
     >
-      <Dialog visible dismissable={false} onDismiss={onClose} style={styles.dialog} testID="dialog">
+      <Dialog
+        visible
+        dismissable={false}
+        onDismiss={onClose}
+        style={[styles.dialog, bounds]}
+        testID="dialog"
+      >
         <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
       </Dialog>
     </Modal>
@@ -34,9 +43,7 @@ export function DialogFrame({ label, onClose, children }: DialogFrameProps): Rea
 const useStyles = themedStyles((colors) => ({
   dialog: {
     alignSelf: "center",
-    width: "90%",
-    maxWidth: 400,
-    maxHeight: "88%",
+
     marginHorizontal: 0,
     borderRadius: radius.dialog,
     borderWidth: 1,

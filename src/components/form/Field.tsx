@@ -8,9 +8,10 @@ import {
   useRef,
   useState,
 } from "react";
-import { type TextInput as NativeInput, type TextInputProps, View } from "react-native";
+import { Platform, type TextInput as NativeInput, type TextInputProps, View } from "react-native";
 import { TextInput } from "react-native-paper";
 
+import { useTexts } from "../../i18n";
 import { layout, radius, size, space, themedStyles } from "../../theme";
 import { maxScaleOf, scaledWidth, textStyle } from "../../theme/tokens/typography";
 import { FieldTrackerContext } from "../screen/FieldTracker";
@@ -48,6 +49,7 @@ export interface FieldProps extends InputProps {
 export function Field(props: FieldProps): ReactNode {
   const { label, labelAt = "top", hint, error, before, after, onBlur, ref, ...inputProps } = props;
   const { value, multiline, readOnly } = props;
+  const t = useTexts();
   const styles = useStyles();
   const id = useId();
   const tracker = use(FieldTrackerContext);
@@ -63,7 +65,9 @@ export function Field(props: FieldProps): ReactNode {
 
   function handleFocus(): void {
     setFocused(true);
-    tracker.focused(id);
+    tracker.follow(id);
+    // There, selectTextOnFocus can miss a focus that comes from a tap.
+    if (Platform.OS === "ios") input.current?.setSelection(0, value.length);
   }
 
   function handleBlur(): void {
@@ -107,6 +111,8 @@ export function Field(props: FieldProps): ReactNode {
             enterKeyHint={multiline ? undefined : "next"}
             blurOnSubmit={false}
             onSubmitEditing={() => multiline || tracker.focusNext(id) || input.current?.blur()}
+            inputAccessoryViewButtonLabel={t.common.next}
+            onChange={() => tracker.follow(id)}
             onFocus={handleFocus}
             onBlur={handleBlur}
             maxFontSizeMultiplier={maxScaleOf("field")}

@@ -18,7 +18,7 @@ interface TotalBarProps {
 
 export function TotalBar({ children, actions }: TotalBarProps): ReactNode {
   return (
-    <View aria-live="polite" style={[layout.spread, styles.total]}>
+    <View collapsable={false} aria-live="polite" style={[layout.spread, styles.total]}>
       {children}
       <View style={[layout.row, layout.end]}>{actions}</View>
     </View>
@@ -75,7 +75,7 @@ export function ResultBar({
       </TotalBar>
       {figures && (
         <View style={[layout.row, styles.details]}>
-          <View aria-live="polite" style={[layout.fill, layout.wrap]}>
+          <View collapsable={false} aria-live="polite" style={[layout.fill, layout.wrap]}>
             <HealthBadge health={result.health} testID="result-health" />
             <Caption style={layout.lead}>
               <Caption testID={`result-${second}`}>{figures[second]}</Caption>

@@ -35,7 +35,9 @@ export class FieldTracker {
     return () => this.fields.delete(id);
   }
 
-  focused(id: string): void {
+  /** Sets the field to keep in view. */
+  follow(id: string | undefined): void {
+    if (id === this.focusedId) return;
     this.focusedId = id;
     this.revealFocused();
   }

@@ -53,6 +53,8 @@ export function Screen({
             ref={(view) => fields.attachScroller(view)}
             onLayout={() => fields.revealFocused()}
             onContentSizeChange={() => fields.revealFocused()}
+            // On a phone, a field keeps the focus while the user scrolls away and taps other things.
+            onScrollBeginDrag={() => fields.follow(undefined)}
             keyboardShouldPersistTaps="handled"
             tabIndex={0}
           >

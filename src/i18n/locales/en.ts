@@ -35,6 +35,7 @@ export const en: Texts = {
     done: "Done",
     duplicate: "Duplicate",
     name: "Name",
+    next: "Next",
     optional: "Optional",
     save: "Save",
     search: "Search",
@@ -292,7 +293,10 @@ export const en: Texts = {
     discount: "Discount",
     newPrice: "Discounted price",
     nothingLeft: "With this discount, the product is free.",
-    extraSales: (share) => `You need ${formatShare(share)} more sales to earn the same.`,
+    extraSales: (share) =>
+      share < 0
+        ? `The fee is lower at this price: you earn the same with ${formatShare(-share)} fewer sales.`
+        : `You need ${formatShare(share)} more sales to earn the same.`,
     noVolume: "At this price nothing is left from a sale: no volume makes up for it.",
     breakEven: "Break-even",
     lowestPrice: "Lowest price with no loss",

@@ -36,6 +36,7 @@ export const ptBR = {
     done: "Pronto",
     duplicate: "Duplicar",
     name: "Nome",
+    next: "Próximo",
     optional: "Opcional",
     save: "Salvar",
     search: "Buscar",
@@ -309,7 +310,9 @@ export const ptBR = {
     newPrice: "Preço com desconto",
     nothingLeft: "Com esse desconto, o produto sai de graça.",
     extraSales: (share: Permille): string =>
-      `Você precisa vender ${formatShare(share)} a mais para ganhar o mesmo.`,
+      share < 0
+        ? `Nesse preço a taxa é menor: você ganha o mesmo vendendo ${formatShare(-share)} a menos.`
+        : `Você precisa vender ${formatShare(share)} a mais para ganhar o mesmo.`,
     noVolume: "Nesse preço não sobra nada de cada venda: nenhum volume compensa.",
     breakEven: "Ponto de equilíbrio",
     lowestPrice: "Menor preço sem prejuízo",

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { dequal } from "dequal/lite";
 import type { ReactNode } from "react";
 import { useController, useWatch } from "react-hook-form";
 
@@ -36,7 +37,7 @@ export function CostsCard({ form, autoFocus }: CostsCardProps): ReactNode {
   const replyTo = useReply((next: CostSheet | null) => {
     // Removing the sheet leaves its last cost in the field.
     if (!next) setValue("productCost", sheetText, AS_EDIT);
-    setSheet(next);
+    if (!dequal(next, sheet)) setSheet(next);
   });
   const openSheet = (
     <TextLink

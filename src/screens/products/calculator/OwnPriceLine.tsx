@@ -27,7 +27,12 @@ export function OwnPriceLine({ shown, toSave, saved, onPick }: OwnPriceLineProps
 
   const { margin } = breakDown(shown.sale, own);
   return (
-    <View aria-live="polite" style={[layout.spread, styles.line]} testID="own-price">
+    <View
+      collapsable={false}
+      aria-live="polite"
+      style={[layout.spread, styles.line]}
+      testID="own-price"
+    >
       <View style={layout.lead}>
         <Text variant="strongCaption">
           {`${own === saved ? t.ownPrice.saved : t.ownPrice.yours} ${formatMoney(own)} · ${formatShare(margin)}`}

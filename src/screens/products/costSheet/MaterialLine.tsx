@@ -18,6 +18,7 @@ import { lineCost } from "../../../pricing/costSheet";
 import { unitsLike } from "../../../pricing/measures";
 import { useSetting } from "../../../store/hooks";
 import { layout, size, space } from "../../../theme";
+import { scaledWidth } from "../../../theme/tokens/typography";
 
 interface LineProps {
   control: SheetControl;
@@ -69,7 +70,7 @@ export function MaterialLine({
         <LineCost control={control} index={index} />
       </View>
       <View style={styles.controls}>
-        <View style={layout.lead}>
+        <View style={styles.quantity}>
           <NumberField
             control={control}
             name={`lines.${index}.quantity`}
@@ -116,5 +117,6 @@ const styles = StyleSheet.create({
     columnGap: space.sm,
     marginTop: -space.sm,
   },
+  quantity: { flexGrow: 1, flexBasis: scaledWidth(92) },
   besideField: { minHeight: size.field, justifyContent: "center" },
 });

@@ -32,7 +32,7 @@ export function SavedTag(): ReactNode {
   });
 
   return (
-    <View aria-live="polite">
+    <View collapsable={false} aria-live="polite">
       {shown && <Tag label={t.settings.saved} icon="checkmark" tint="healthy" testID="saved" />}
     </View>
   );
