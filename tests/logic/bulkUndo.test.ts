@@ -29,12 +29,16 @@ test("a bulk change of 3.000 products is one write, and Undo brings each one bac
   expect(app.stored("productCalcs")).toEqual(original);
 });
 
-test("Undo leaves alone what was edited or deleted since", async () => {
+test("Undo keeps later edits and deletions, and still reverts a renamed product", async () => {
   const { app, original } = await afterRaisingCosts(3);
   await app.save(saveProduct({ ...original[0], productCost: 777 }));
   await app.save(deleteProduct(original[1].id));
+  await app.save(saveProduct({ ...app.state().data.productCalcs[1], name: "Renamed" }));
   app.actions.undoBulk();
-  expect(app.state().data.productCalcs).toMatchObject([{ productCost: 777 }, original[2]]);
+  expect(app.state().data.productCalcs).toMatchObject([
+    { productCost: 777 },
+    { name: "Renamed", productCost: original[2].productCost },
+  ]);
 });
 
 test("Undo goes back through a deletion and the change before it", async () => {

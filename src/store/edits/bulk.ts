@@ -1,3 +1,5 @@
+import { dequal } from "dequal/lite";
+
 import type { Edit } from "./edit";
 import { findById } from "../../model/lookup";
 import { timestamp } from "../../model/records";
@@ -31,12 +33,15 @@ export function applyBulk({ before, after }: BulkChange): Edit {
   });
 }
 
-/** A product that was edited or deleted since the bulk change keeps that later state. */
-export function undoBulk({ before, after }: BulkChange): Edit {
+/** Whatever the user changed since, such as a name or a cost typed anew, stays. */
+export function undoBulk({ kind, before, after }: BulkChange): Edit {
+  const field = kind === "cost" ? "productCost" : "price";
   return (data) => {
     const reverted = data.productCalcs.map((product) => {
-      const untouched = findById(after, product.id)?.updatedAt === product.updatedAt;
-      return (untouched && findById(before, product.id)) || product;
+      const was = findById(before, product.id);
+      const became = findById(after, product.id);
+      if (!was || became?.[field] !== product[field]) return product;
+      return dequal(became, product) ? was : { ...product, [field]: was[field] };
     });
     const deleted = before.filter(({ id }) => !findById(after, id) && !findById(reverted, id));
     return { ...data, productCalcs: [...reverted, ...deleted] };
