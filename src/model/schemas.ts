@@ -98,6 +98,7 @@ export const channelSchema = z.object({
     z.refine((bands) => firstBandOutOfOrder(bands) < 0),
   ),
   asOf: z.optional(z.string()),
+  commissionPct: z.optional(percent),
   archived: flag,
 });
 

@@ -1,11 +1,11 @@
 import {
-  findFocusedRoute,
-  type LinkingOptions,
   NavigationContainer,
+  type NavigationState,
+  useNavigationContainerRef,
 } from "@react-navigation/native";
-import { type ReactNode, use } from "react";
-import { Platform } from "react-native";
+import { type ReactNode, use, useState } from "react";
 
+import { BROWSER_HISTORY, createReopenCheck } from "./browserHistory";
 import type { RootRoutes } from "./routes";
 import { ScreenStack, type ScreenTable } from "./ScreenStack";
 import { Tabs } from "./Tabs";
@@ -56,23 +56,23 @@ const SCREENS: ScreenTable<RootRoutes> = {
   SetAside: () => SetAsideScreen,
 };
 
-// Makes the browser's Back work. The address names the screen and none of the user's data, and a
-// reload starts at the product list, as a restart does on a phone.
-const BROWSER_HISTORY: LinkingOptions<ReactNavigation.RootParamList> = {
-  enabled: Platform.OS === "web",
-  prefixes: [],
-  getPathFromState: (state) => `${location.pathname}?screen=${findFocusedRoute(state)?.name}`,
-  getStateFromPath: () => undefined,
-};
-
 export function RootNavigator(): ReactNode {
   const { dismissRefusal } = useActions();
+  const navigation = useNavigationContainerRef();
+  const [isReopened] = useState(createReopenCheck);
+
+  function handleNavigation(state: NavigationState | undefined): void {
+    dismissRefusal();
+    if (state && isReopened(state)) navigation.goBack();
+  }
+
   return (
     <NavigationContainer
+      ref={navigation}
       theme={navigationTheme(use(SchemeContext))}
       linking={BROWSER_HISTORY}
       documentTitle={{ enabled: false }}
-      onStateChange={dismissRefusal}
+      onStateChange={handleNavigation}
     >
       <ScreenStack screens={SCREENS} />
     </NavigationContainer>

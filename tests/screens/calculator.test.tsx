@@ -155,6 +155,14 @@ test("going back to own fees drops the channel", async () => {
   expect(stored("productCalcs")[0]).not.toHaveProperty("channelId");
 });
 
+test("working time needs its pay", async () => {
+  await renderApp();
+  await tap("product-new", "cost-sheet");
+  await fill({ minutes: "45" });
+  await tap("save");
+  expect(screen.getByText("Enter what an hour of this work is worth")).toBeOnTheScreen();
+});
+
 test("a yield or a pack size of zero gets a clear message", async () => {
   await renderApp();
   await tap("product-new", "cost-sheet");

@@ -82,7 +82,7 @@ if (onAndroid) {
     }
     expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
       ["Suggested price: R$\u00A067,57"],
-      ["This is not a number"],
+      ["This is not a number. Type it like 200 or 1,5"],
     ]);
   });
 }

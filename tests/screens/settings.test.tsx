@@ -46,10 +46,12 @@ test("a channel's bands must start at 0 and rise", async () => {
   ]);
 });
 
-test("a template's commission reaches every band", async () => {
+test("a category's commission reaches every band, also when it is changed later", async () => {
   const { stored } = await renderApp();
   await tap("tab-settings", "channels-open", "channel-new", "template-mercadoLivreClassic");
-  await fill({ commission: "13,5" });
+  await fill({ commission: "10" });
+  await tap("save", "channel-row");
+  for (const commission of ["9", "99", "", "13,5"]) await fill({ commission });
   await tap("save");
   expect(stored("settings").channels[0].bands.map((band) => band.feePct)).toEqual([
     63.5,

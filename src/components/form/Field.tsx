@@ -37,7 +37,11 @@ export interface FieldProps extends InputProps {
   value: string;
   onChangeText?: (text: string) => void;
   onBlur?: () => void;
-  hint?: ReactNode;
+  /** Beside its label, leaves more room for the label. */
+  narrow?: boolean;
+  hint?: string;
+  /** Shown under the field, and scrolled into view with it. */
+  below?: ReactNode;
   error?: string;
   /** Shown inside the box, outside the editable text. */
   before?: ReactNode;
@@ -47,7 +51,19 @@ export interface FieldProps extends InputProps {
 }
 
 export function Field(props: FieldProps): ReactNode {
-  const { label, labelAt = "top", hint, error, before, after, onBlur, ref, ...inputProps } = props;
+  const {
+    label,
+    labelAt = "top",
+    narrow,
+    hint,
+    below,
+    error,
+    before,
+    after,
+    onBlur,
+    ref,
+    ...inputProps
+  } = props;
   const { value, multiline, readOnly } = props;
   const t = useTexts();
   const styles = useStyles();
@@ -66,8 +82,9 @@ export function Field(props: FieldProps): ReactNode {
   function handleFocus(): void {
     setFocused(true);
     tracker.follow(id);
-    // There, selectTextOnFocus can miss a focus that comes from a tap.
+    // selectTextOnFocus can miss a tap on iOS, and in a browser comes late enough to eat a key.
     if (Platform.OS === "ios") input.current?.setSelection(0, value.length);
+    if (Platform.OS === "web") (document.activeElement as HTMLInputElement).select();
   }
 
   function handleBlur(): void {
@@ -95,7 +112,7 @@ export function Field(props: FieldProps): ReactNode {
         <View
           style={[
             styles.box,
-            beside && (before ? styles.sideBox : styles.narrowSideBox),
+            beside && (narrow ? styles.narrowSideBox : styles.sideBox),
             focused && styles.focused,
             error !== undefined && styles.invalid,
           ]}
@@ -107,7 +124,7 @@ export function Field(props: FieldProps): ReactNode {
             aria-invalid={error !== undefined}
             autoComplete="off"
             // Left on, Android would select the text again at the next layout, while it is being typed.
-            selectTextOnFocus={!focused && value !== ""}
+            selectTextOnFocus={Platform.OS === "android" && !focused && value !== ""}
             enterKeyHint={multiline ? undefined : "next"}
             blurOnSubmit={false}
             onSubmitEditing={() => multiline || tracker.focusNext(id) || input.current?.blur()}
@@ -126,6 +143,7 @@ export function Field(props: FieldProps): ReactNode {
       </View>
       <FieldError message={error} />
       {hint !== undefined && !beside && <Caption style={styles.inset}>{hint}</Caption>}
+      {below}
     </View>
   );
 }

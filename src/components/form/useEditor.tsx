@@ -9,6 +9,7 @@ import {
   type UseFormReturn,
   useFormState,
 } from "react-hook-form";
+import { Platform } from "react-native";
 import type * as z from "zod/mini";
 
 import { useTexts } from "../../i18n";
@@ -28,13 +29,21 @@ function ExitGuard<Values extends FieldValues, Output>({
   const navigation = useNavigation();
   const { isDirty } = useFormState({ control });
 
-  usePreventRemove(isDirty && !finished, ({ data }) =>
+  const hasEdits = isDirty && !finished;
+
+  usePreventRemove(hasEdits, ({ data }) =>
     confirm({
       ...t.discardEdits,
       icon: "alert-circle-outline",
       onConfirm: () => navigation.dispatch(data.action),
     }),
   );
+  useEffect(() => {
+    if (!hasEdits || Platform.OS !== "web") return;
+    const askFirst = (event: Event): void => event.preventDefault();
+    window.addEventListener("beforeunload", askFirst);
+    return () => window.removeEventListener("beforeunload", askFirst);
+  }, [hasEdits]);
   useEffect(() => {
     if (finished) navigation.goBack();
   }, [finished, navigation]);

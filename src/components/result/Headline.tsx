@@ -5,9 +5,14 @@ import { useAnnouncement } from "../../device/useAnnouncement";
 import { useTexts } from "../../i18n";
 import type { PricingProblem } from "../../pricing/solver";
 import { layout } from "../../theme";
+import type { TextVariant } from "../../theme/tokens/typography";
 import { Text } from "../Text";
 
-const LONGEST_FULL_SIZE_FIGURE = "R$ 9.999,99".length;
+/** Longer figures are set smaller, to stay on one line with Save. */
+function sizeFor({ length }: string): TextVariant {
+  if (length <= "R$ 999,99".length) return "figure";
+  return length <= "R$ 99.999,99".length ? "mediumFigure" : "longFigure";
+}
 
 interface HeadlineProps {
   label: string;
@@ -24,11 +29,7 @@ export function Headline({ label, figure, isLoss, testID }: HeadlineProps): Reac
       <Text variant="overline" tone="secondaryText">
         {label}
       </Text>
-      <Text
-        variant={figure.length > LONGEST_FULL_SIZE_FIGURE ? "longFigure" : "figure"}
-        tone={isLoss ? "risk" : "accent"}
-        testID={testID}
-      >
+      <Text variant={sizeFor(figure)} tone={isLoss ? "risk" : "accent"} testID={testID}>
         {figure}
       </Text>
     </View>

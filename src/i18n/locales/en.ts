@@ -18,7 +18,7 @@ const limitOf = (count: number, things: string): string =>
   `Not saved: the limit is ${formatQuantity(count)} ${things}. Delete one to make room.`;
 const CARD_NOTE = "The fee of one card terminal's entry plan. Yours may differ.";
 const MERCADO_LIVRE_NOTE =
-  "For parcels of 300 to 500 g. Below R$ 11,90, the fixed part is half the price.";
+  "For parcels of 300 to 500 g. Below R$\u00A011,90, the fixed part is half the price.";
 const IFOOD_NOTE = "For orders paid in the app. The monthly charge belongs in your fixed costs.";
 
 export const en: Texts = {
@@ -49,7 +49,7 @@ export const en: Texts = {
   },
   input: {
     required: "Fill in this field",
-    notANumber: "This is not a number",
+    notANumber: "This is not a number. Type it like 200 or 1,5",
     negative: "Cannot be negative",
     zero: "Must be more than zero",
     tooManyDecimals: {
@@ -64,6 +64,7 @@ export const en: Texts = {
     nameRequired: "Enter a name",
     tooLong: `Use at most ${MAX_NAME_LENGTH} characters`,
     costRequired: "Enter a cost",
+    payRequired: "Enter what an hour of this work is worth",
     priceRequired: "Enter the price",
     lowerTheMargin: "Lower the margin, the fees or the costs to get a price",
     startAtZero: "The first band must start at 0",
@@ -118,8 +119,8 @@ export const en: Texts = {
     title: "Where the price goes",
     perHundred: (profit) =>
       profit < 0
-        ? `On every R$ 100 you sell, you lose ${formatMoney(-profit)}.`
-        : `Of every R$ 100 you sell, ${formatMoney(profit)} stays with you.`,
+        ? `On every R$\u00A0100 you sell, you lose ${formatMoney(-profit)}.`
+        : `Of every R$\u00A0100 you sell, ${formatMoney(profit)} stays with you.`,
     covered: "What the price pays",
     uncovered: (loss) => `${formatMoney(loss)} short`,
     marginMeaning: "The share of the price you keep:",
@@ -231,6 +232,7 @@ export const en: Texts = {
     goal: "Goal",
     fees: "Selling fees",
     otherCosts: "Other costs",
+    otherCostsCount: "The percentages under “Other costs” count toward this too.",
     otherHint: "A seller's commission or ads, for example.",
     prompts: {
       marginToPrice: "Enter a cost to see the price",
@@ -350,7 +352,7 @@ export const en: Texts = {
     editTitle: "Edit material",
     namePlaceholder: "E.g. Dark chocolate",
     asBought: "How you buy it",
-    example: "As on the receipt: R$ 42,00 for 1 kg.",
+    example: "As on the receipt: R$\u00A042,00 for 1 kg.",
     packPrice: "Price paid",
     packSize: "Pack size",
     unit: "Unit",
@@ -386,8 +388,8 @@ export const en: Texts = {
         : "Check it against your fees",
     asOf: (month) => `template of ${formatMonth(month)}`,
     commission: "Your category's commission",
-    commissionHint: (lowest, highest) =>
-      `Usually ${lowest}% to ${highest}%. It goes into every band's fee.`,
+    commissionHint: "It goes into every band's fee.",
+    commissionRange: (lowest, highest) => `Usually ${lowest}% to ${highest}%.`,
     band: (position) => `Band ${position}`,
     bandCount: (count) => `${count} price bands`,
     from: "From this price",
@@ -409,7 +411,10 @@ export const en: Texts = {
     debit: { name: "Debit card", note: CARD_NOTE },
     credit: { name: "Credit card", note: CARD_NOTE },
     creditIn12: { name: "Credit in 12", note: CARD_NOTE },
-    shopee: { name: "Shopee", note: "The commission and the fixed fee change with the price." },
+    shopee: {
+      name: "Shopee",
+      note: "The fee changes with the price. The first band's 70% applies only below R$\u00A09,00.",
+    },
     mercadoLivreClassic: { name: "Mercado Livre Clássico", note: MERCADO_LIVRE_NOTE },
     mercadoLivrePremium: { name: "Mercado Livre Premium", note: MERCADO_LIVRE_NOTE },
     tiktokShop: { name: "TikTok Shop", note: "Includes the 6% shipping programme." },
@@ -488,7 +493,7 @@ export const en: Texts = {
     editTitle: "Edit project",
     namePlaceholder: "E.g. Bakery website",
     hoursPerPerson: "Hours per person",
-    noTeam: "Add a collaborator in Services to estimate hours.",
+    noTeam: "To estimate hours, first add who will do the work.",
     excluded: "Excluded",
     hoursKept: (hours) => `${formatHours(hours)} kept, switched off`,
     includesOverhead: "The cost per hour includes its share of the overhead.",
@@ -553,7 +558,7 @@ export const en: Texts = {
       title: "Margin and markup",
       paragraphs: [
         "Margin is the share of the price that is left after costs, fees and taxes. Markup is the price divided by the cost.",
-        "Adding 20% to a cost of R$ 100 gives R$ 120, but the margin is 16,7%. For a 20% margin the price is R$ 125, and more if there are fees and taxes.",
+        "Adding 20% to a cost of R$\u00A0100 gives R$\u00A0120, but the margin is 16,7%. For a 20% margin the price is R$\u00A0125, and more if there are fees and taxes.",
       ],
     },
     mei: {
@@ -567,7 +572,7 @@ export const en: Texts = {
       title: "Productive hours",
       paragraphs: [
         "These are the hours that you can bill. Meetings, quoting and days without work cost money, but no client pays for them.",
-        "A salary of R$ 4.000 costs R$ 25 an hour over 160 hours. If only 100 are billed, each costs R$ 40.",
+        "A salary of R$\u00A04.000 costs R$\u00A025 an hour over 160 hours. If only 100 are billed, each costs R$\u00A040.",
       ],
     },
     savedPrice: {

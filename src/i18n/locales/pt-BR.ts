@@ -19,7 +19,7 @@ const limitOf = (count: number, things: string): string =>
   `Não foi salvo: o limite é de ${formatQuantity(count)} ${things}. Exclua algum para abrir espaço.`;
 const CARD_NOTE = "Taxa do plano de entrada de uma maquininha. A sua pode ser outra.";
 const MERCADO_LIVRE_NOTE =
-  "Para pacotes de 300 a 500 g. Abaixo de R$ 11,90, a parte fixa é metade do preço.";
+  "Para pacotes de 300 a 500 g. Abaixo de R$\u00A011,90, a parte fixa é metade do preço.";
 const IFOOD_NOTE = "Para pedidos pagos no app. A mensalidade entra nos seus custos fixos.";
 
 export const ptBR = {
@@ -50,7 +50,7 @@ export const ptBR = {
   },
   input: {
     required: "Preencha este campo",
-    notANumber: "Isso não é um número",
+    notANumber: "Isso não é um número. Digite como 200 ou 1,5",
     negative: "Não pode ser negativo",
     zero: "Precisa ser maior que zero",
     tooManyDecimals: {
@@ -66,6 +66,7 @@ export const ptBR = {
     nameRequired: "Dê um nome",
     tooLong: `Use no máximo ${MAX_NAME_LENGTH} caracteres`,
     costRequired: "Informe um custo",
+    payRequired: "Informe quanto vale uma hora desse trabalho",
     priceRequired: "Informe o preço",
     lowerTheMargin: "Não há preço possível. Baixe a margem, as taxas ou os custos",
     startAtZero: "A primeira faixa precisa começar em 0",
@@ -127,8 +128,8 @@ export const ptBR = {
     title: "Para onde vai o preço",
     perHundred: (profit: Cents): string =>
       profit < 0
-        ? `A cada R$ 100 vendidos, você perde ${formatMoney(-profit)}.`
-        : `De cada R$ 100 vendidos, sobram ${formatMoney(profit)}.`,
+        ? `A cada R$\u00A0100 vendidos, você perde ${formatMoney(-profit)}.`
+        : `De cada R$\u00A0100 vendidos, sobram ${formatMoney(profit)}.`,
     covered: "O que o preço paga",
     uncovered: (loss: Cents): string => `Faltam ${formatMoney(loss)}`,
     marginMeaning: "A parte do preço que fica com você:",
@@ -214,7 +215,7 @@ export const ptBR = {
     byHowMuch: "Quanto?",
     typePercent: "Digite a porcentagem para ver o efeito.",
     summary: (count: number, bandChanges: number): string =>
-      `${counted(count, "produto muda", "produtos mudam")}, e ${counted(bandChanges, "troca", "trocam")} de faixa de margem.`,
+      `${counted(count, "produto muda", "produtos mudam")}. ${counted(bandChanges, "vai", "vão")} para outra faixa de margem.`,
     pricesStay: "Os preços salvos ficam como estão até você aceitar os sugeridos.",
     sheetsLeftOut: (count: number): string =>
       `${counted(count, "produto com ficha técnica fica", "produtos com ficha técnica ficam")} de fora: mude o preço dos materiais em Ajustes.`,
@@ -228,8 +229,8 @@ export const ptBR = {
     deleteSummary: (count: number): string =>
       `${counted(count, "produto será excluído", "produtos serão excluídos")}.`,
     canUndo: "Dá para desfazer na lista, até você fechar o aviso ou o app.",
-    apply: (count: number): string => `Aplicar em ${formatQuantity(count)}`,
-    delete: (count: number): string => `Excluir ${formatQuantity(count)}`,
+    apply: (count: number): string => `Aplicar (${formatQuantity(count)})`,
+    delete: (count: number): string => `Excluir (${formatQuantity(count)})`,
     undo: "Desfazer",
     done: {
       cost: (count: number): string => counted(count, "custo alterado", "custos alterados"),
@@ -248,6 +249,7 @@ export const ptBR = {
     goal: "Objetivo",
     fees: "Taxas de venda",
     otherCosts: "Outros custos",
+    otherCostsCount: "As porcentagens de “Outros custos” também entram nessa soma.",
     otherHint: "Comissão de vendedor ou anúncios, por exemplo.",
     prompts: {
       marginToPrice: "Informe um custo para ver o preço",
@@ -366,7 +368,7 @@ export const ptBR = {
     editTitle: "Editar material",
     namePlaceholder: "Ex.: Chocolate meio amargo",
     asBought: "Como você compra",
-    example: "Do jeito que está na nota: R$ 42,00 por 1 kg.",
+    example: "Do jeito que está na nota: R$\u00A042,00 por 1 kg.",
     packPrice: "Preço pago",
     packSize: "Quanto vem",
     unit: "Unidade",
@@ -400,8 +402,9 @@ export const ptBR = {
       month ? `Taxas de ${formatMonth(month)}: confira com as suas` : "Confira com as suas taxas",
     asOf: (month: string): string => `modelo de ${formatMonth(month)}`,
     commission: "Comissão da sua categoria",
-    commissionHint: (lowest: number, highest: number): string =>
-      `Costuma ir de ${lowest}% a ${highest}%. Ela entra na taxa de todas as faixas.`,
+    commissionHint: "Ela entra na taxa de todas as faixas.",
+    commissionRange: (lowest: number, highest: number): string =>
+      `Costuma ir de ${lowest}% a ${highest}%.`,
     band: (position: number): string => `Faixa ${position}`,
     bandCount: (count: number): string => `${count} faixas de preço`,
     from: "A partir do preço",
@@ -423,7 +426,10 @@ export const ptBR = {
     debit: { name: "Cartão de débito", note: CARD_NOTE },
     credit: { name: "Cartão de crédito", note: CARD_NOTE },
     creditIn12: { name: "Crédito em 12x", note: CARD_NOTE },
-    shopee: { name: "Shopee", note: "A comissão e a taxa fixa mudam conforme o preço." },
+    shopee: {
+      name: "Shopee",
+      note: "A taxa muda conforme o preço. Os 70% da primeira faixa valem só abaixo de R$\u00A09,00.",
+    },
     mercadoLivreClassic: { name: "Mercado Livre Clássico", note: MERCADO_LIVRE_NOTE },
     mercadoLivrePremium: { name: "Mercado Livre Premium", note: MERCADO_LIVRE_NOTE },
     tiktokShop: { name: "TikTok Shop", note: "Inclui os 6% do programa de frete." },
@@ -437,12 +443,12 @@ export const ptBR = {
     intro:
       "Opcional. Aluguel, luz e salários viram uma parte de cada preço, pelo método do Sebrae.",
     costs: "Custos fixos por mês",
-    sales: "Vendas por mês",
+    sales: "Faturamento por mês",
     setUp: "Faça cada preço pagar a sua parte do aluguel",
     cover: "Cobrir os custos fixos",
     share: (share: BasisPoints): string =>
       `Os custos fixos levam ${formatRate(share)} de cada venda.`,
-    needsSales: "Informe vendas por mês acima de zero para calcular a parte dos custos fixos.",
+    needsSales: "Informe um faturamento acima de zero para calcular a parte dos custos fixos.",
     aboveSales:
       "Os custos fixos levam todas as vendas: nenhum preço cobre isso. Confira os dois valores.",
     newCalculations: "Os novos cálculos já cobrem essa parte.",
@@ -488,7 +494,7 @@ export const ptBR = {
     deleteWarning: (projects: number): string =>
       projects === 0
         ? "Essa pessoa não tem horas em nenhum projeto. Não dá para desfazer."
-        : `As horas dessa pessoa saem de ${counted(projects, "projeto", "projetos")}. Para só simular, desligue a pessoa na equipe.`,
+        : `As horas dessa pessoa saem de ${counted(projects, "projeto", "projetos")}. Para só simular, desative a pessoa na equipe.`,
   },
   hiring: {
     owner: "Dono ou PJ",
@@ -506,9 +512,9 @@ export const ptBR = {
     editTitle: "Editar projeto",
     namePlaceholder: "Ex.: Site da padaria",
     hoursPerPerson: "Horas por pessoa",
-    noTeam: "Adicione um colaborador em Serviços para estimar as horas.",
-    excluded: "Fora do cálculo",
-    hoursKept: (hours: number): string => `${formatHours(hours)} guardadas, pessoa inativa`,
+    noTeam: "Para estimar as horas, cadastre primeiro quem vai trabalhar.",
+    excluded: "Pessoa inativa",
+    hoursKept: (hours: number): string => `${formatHours(hours)} guardadas, fora do cálculo`,
     includesOverhead: "O custo por hora inclui a parte das despesas fixas.",
     extraCosts: "Custos diretos extras",
     totalCost: "Custo total",
@@ -572,7 +578,7 @@ export const ptBR = {
       title: "Margem e markup",
       paragraphs: [
         "Margem é a parte do preço que sobra depois de custos, taxas e impostos. Markup é o preço dividido pelo custo.",
-        "Pôr 20% em cima de um custo de R$ 100 dá R$ 120, mas a margem é de 16,7%. Para ter 20% de margem, o preço é R$ 125, e mais ainda se houver taxas e impostos.",
+        "Pôr 20% em cima de um custo de R$\u00A0100 dá R$\u00A0120, mas a margem é de 16,7%. Para ter 20% de margem, o preço é R$\u00A0125, e mais ainda se houver taxas e impostos.",
       ],
     },
     mei: {
@@ -586,7 +592,7 @@ export const ptBR = {
       title: "Horas produtivas",
       paragraphs: [
         "São as horas que você consegue cobrar. Reuniões, orçamentos e dias sem trabalho custam dinheiro, mas nenhum cliente paga por eles.",
-        "Um salário de R$ 4.000 custa R$ 25 por hora em 160 horas. Se só 100 são cobradas, cada uma custa R$ 40.",
+        "Um salário de R$\u00A04.000 custa R$\u00A025 por hora em 160 horas. Se só 100 são cobradas, cada uma custa R$\u00A040.",
       ],
     },
     savedPrice: {

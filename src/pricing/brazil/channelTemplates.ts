@@ -53,20 +53,17 @@ export type TemplateId = keyof typeof TEMPLATES;
 export const CHANNEL_TEMPLATES: Record<TemplateId, ChannelTemplate> = TEMPLATES;
 export const TEMPLATE_IDS = Object.keys(TEMPLATES) as TemplateId[];
 
-/** The template's fee % at a price, with the category's commission added. */
-export function templateFeePct(
-  { bands }: ChannelTemplate,
-  price: number,
-  commissionPct: number,
-): number {
-  const feePct = bands.reduce((found, [from, percent]) => (from <= price ? percent : found), 0);
-  return toPercent(toBasisPoints(feePct) + toBasisPoints(commissionPct));
+/** A band's fee % with the commission in it replaced by another. */
+export function withCommission(feePct: number, oldPct: number, newPct: number): number {
+  return toPercent(
+    Math.max(0, toBasisPoints(feePct) - toBasisPoints(oldPct)) + toBasisPoints(newPct),
+  );
 }
 
-export function templateBands(template: ChannelTemplate): ChannelBand[] {
-  return template.bands.map(([from, , feeFixed]) => ({
+export function templateBands({ bands, commission }: ChannelTemplate): ChannelBand[] {
+  return bands.map(([from, feePct, feeFixed]) => ({
     from,
-    feePct: templateFeePct(template, from, template.commission?.usual ?? 0),
+    feePct: withCommission(feePct, 0, commission?.usual ?? 0),
     feeFixed,
   }));
 }

@@ -11,6 +11,7 @@ interface TextRole {
 
 const ROLES = {
   figure: { size: 30, weight: "bold", maxScale: 1.15 },
+  mediumFigure: { size: 26, weight: "bold", maxScale: 1.2 },
   longFigure: { size: 21, weight: "bold", maxScale: 1.3 },
   title: { size: 18, weight: "bold", maxScale: 1.4 },
   value: { size: 15, weight: "bold", maxScale: 1.7 },

@@ -5,6 +5,7 @@ import { OwnPriceLine } from "./OwnPriceLine";
 import type { FormPartProps } from "./ProductNumber";
 import { useCalculation, useResultActions } from "./useCalculation";
 import { ResultBar } from "../../../components/result/ResultBar";
+import { Caption } from "../../../components/Text";
 import { useTexts } from "../../../i18n";
 import { toCents, toReais } from "../../../pricing/units";
 import { SaveButton } from "../../common/RecordActions";
@@ -17,7 +18,7 @@ export function CalculatorBar({ form, onSave }: CalculatorBarProps): ReactNode {
   const t = useTexts();
   const navigation = useNavigation();
   const { current, pickPrice, resultParams } = useResultActions(form);
-  const { product, outcome, refused } = useCalculation(form);
+  const { product, keptPrice, outcome, refused } = useCalculation(form);
   const suggests = product.direction === "marginToPrice";
   const [firstRefused] = refused;
 
@@ -37,6 +38,7 @@ export function CalculatorBar({ form, onSave }: CalculatorBarProps): ReactNode {
         <OwnPriceLine
           shown={outcome.result}
           toSave={toCents(product.price)}
+          lastPicked={toCents(keptPrice)}
           saved={toCents(form.base.price)}
           onPick={pickPrice}
         />
@@ -53,6 +55,10 @@ export function CalculatorBar({ form, onSave }: CalculatorBarProps): ReactNode {
         actions={<SaveButton onPress={onSave} />}
         onExplain={explain}
       />
+      {outcome?.problem === "impossible" &&
+        Boolean(product.otherPct || product.coversFixedCosts) && (
+          <Caption>{t.calculator.otherCostsCount}</Caption>
+        )}
     </>
   );
 }

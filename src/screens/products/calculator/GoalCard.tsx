@@ -55,8 +55,12 @@ export function GoalCard({ form }: FormPartProps): ReactNode {
         labelOf={(option) => t.directions[option]}
         beforeChange={carryPriceOver}
       />
-      <ProductNumber key={goal} form={form} name={goal} />
-      {channelId !== "" && <Advice form={form} />}
+      <ProductNumber
+        key={goal}
+        form={form}
+        name={goal}
+        below={channelId !== "" && <Advice form={form} />}
+      />
     </Card>
   );
 }

@@ -13,17 +13,24 @@ import { layout, space, themedStyles } from "../../../theme";
 interface OwnPriceLineProps {
   shown: Breakdown;
   toSave: Cents;
+  lastPicked: Cents;
   saved: Cents;
   onPick: (picked: PickedPrice) => void;
 }
 
 /** The price that the user charges, where it is not the one shown, and which of them Save takes. */
-export function OwnPriceLine({ shown, toSave, saved, onPick }: OwnPriceLineProps): ReactNode {
+export function OwnPriceLine({
+  shown,
+  toSave,
+  lastPicked,
+  saved,
+  onPick,
+}: OwnPriceLineProps): ReactNode {
   const t = useTexts();
   const styles = useStyles();
   const keepsOwn = toSave !== shown.price;
-  const own = keepsOwn ? toSave : saved;
-  if (own === 0 || own === shown.price) return null;
+  const own = [toSave, lastPicked, saved].find((price) => price !== shown.price);
+  if (!own) return null;
 
   const { margin } = breakDown(shown.sale, own);
   return (
@@ -34,7 +41,7 @@ export function OwnPriceLine({ shown, toSave, saved, onPick }: OwnPriceLineProps
       testID="own-price"
     >
       <View style={layout.lead}>
-        <Text variant="strongCaption">
+        <Text variant={keepsOwn ? "strong" : "strongCaption"}>
           {`${own === saved ? t.ownPrice.saved : t.ownPrice.yours} ${formatMoney(own)} · ${formatShare(margin)}`}
         </Text>
         <Caption>{keepsOwn ? t.ownPrice.kept : t.ownPrice.replaced}</Caption>

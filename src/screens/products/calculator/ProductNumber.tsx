@@ -11,19 +11,13 @@ export interface FormPartProps {
 interface ProductNumberProps extends FormPartProps {
   name: NumberName;
   hint?: string;
+  below?: ReactNode;
   autoFocus?: boolean;
 }
 
-export function ProductNumber({ form, name, hint, autoFocus }: ProductNumberProps): ReactNode {
+export function ProductNumber({ form, name, ...field }: ProductNumberProps): ReactNode {
   const label = useTexts().productFields[name];
   return (
-    <NumberField
-      control={form.control}
-      name={name}
-      rule={RULES[name]}
-      label={label}
-      hint={hint}
-      autoFocus={autoFocus}
-    />
+    <NumberField control={form.control} name={name} rule={RULES[name]} label={label} {...field} />
   );
 }

@@ -141,6 +141,7 @@ export interface Calculation {
   /** Its `price` is the one that Save would store, or 0 if there is none. */
   product: ProductInputs;
   signature: string;
+  keptPrice: number;
   refused: NumberName[];
   /** What the calculator shows. Undefined while a field is refused. */
   outcome: Outcome | undefined;
@@ -158,5 +159,11 @@ export function calculate(
     refused.length > 0 ? undefined : (suggests ? suggestedPrice : atOwnPrice)(inputs, settings);
   const kept = suggests && values.keptFor === signature ? values.keptPrice : 0;
   const price = kept || toReais(outcome?.result?.price ?? 0);
-  return { product: { ...inputs, price }, signature, refused, outcome };
+  return {
+    product: { ...inputs, price },
+    signature,
+    keptPrice: values.keptPrice,
+    refused,
+    outcome,
+  };
 }

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from "react";
 import { useFieldArray } from "react-hook-form";
 
 import { MaterialLine } from "./MaterialLine";
-import { sheetSchema, sheetValues } from "./sheetForm";
+import { finishedSheetSchema, sheetValues } from "./sheetForm";
 import { SheetParts, UnitCost } from "./SheetTotals";
 import { Button } from "../../../components/Button";
 import { Band, Card } from "../../../components/Card";
@@ -38,7 +38,7 @@ export function CostSheetScreen({ route, navigation }: ScreenProps<"CostSheet">)
   }
 
   const { control, save, finish, exitGuard } = useEditor({
-    schema: () => sheetSchema,
+    schema: () => finishedSheetSchema,
     defaultValues: sheetValues(sheet ?? { lines: [], yield: 1, minutes: 0, hourlyPay }),
     onSave: handOver,
   });

@@ -1,7 +1,7 @@
 import type { Control } from "react-hook-form";
 import * as z from "zod/mini";
 
-import { numberText } from "../../../components/form/schema";
+import { numberText, refuse } from "../../../components/form/schema";
 import { fieldText } from "../../../i18n/format";
 import { MINUTES, MONEY, QUANTITY } from "../../../i18n/numberRules";
 import type { CostSheet } from "../../../model/types";
@@ -18,6 +18,12 @@ export const sheetSchema = z.object({
   yield: numberText(QUANTITY),
   minutes: numberText(MINUTES),
   hourlyPay: numberText(MONEY),
+});
+
+/** Time with no pay would count as free, which is the mistake that the sheet is there to prevent. */
+export const finishedSheetSchema = sheetSchema.check((context) => {
+  const { minutes, hourlyPay } = context.value;
+  if (minutes > 0 && hourlyPay === 0) refuse(context, "payRequired", ["hourlyPay"]);
 });
 
 export type SheetValues = z.input<typeof sheetSchema>;

@@ -1,4 +1,12 @@
-import { type ReactElement, type ReactNode, useDeferredValue, useRef, useState } from "react";
+import {
+  type ReactElement,
+  type ReactNode,
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from "react";
 import { type FlatList, ScrollView, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
@@ -18,6 +26,8 @@ import { layout, space } from "../../../theme";
 /** A list that fits on one screen needs no search or filters. */
 const PLAIN_UP_TO = 5;
 
+const EVERYTHING: { query: string; filter: Filter } = { query: "", filter: "all" };
+
 interface CatalogueListProps {
   entries: Entry[];
   selection: Selection;
@@ -26,7 +36,7 @@ interface CatalogueListProps {
 export function CatalogueList({ entries, selection }: CatalogueListProps): ReactNode {
   const t = useTexts();
   const list = useRef<FlatList<Entry>>(null);
-  const [{ query, filter }, setView] = useState({ query: "", filter: "all" as Filter });
+  const [{ query, filter }, setView] = useState(EVERYTHING);
   const { ids, select, toggle } = selection;
   const groups = groupByFilter(searchEntries(entries, query));
   const shown = groups[filter];
@@ -39,10 +49,18 @@ export function CatalogueList({ entries, selection }: CatalogueListProps): React
   const hasTools = entries.length > PLAIN_UP_TO || query !== "" || filter !== "all";
   const filterNames = { ...t.health, ...t.filters };
 
-  function narrow(change: { query?: string; filter?: Filter }): void {
+  function narrow(change: Partial<typeof EVERYTHING>): void {
     setView((view) => ({ ...view, ...change }));
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }
+
+  // A product that was just saved must not be hidden by an earlier search, or far above.
+  const lastCount = useRef(entries.length);
+  const onGrown = useEffectEvent(() => narrow(EVERYTHING));
+  useEffect(() => {
+    if (entries.length > lastCount.current) onGrown();
+    lastCount.current = entries.length;
+  }, [entries.length]);
 
   function renderRow({ item }: { item: Entry }): ReactElement {
     return ids ? (
@@ -109,7 +127,7 @@ export function CatalogueList({ entries, selection }: CatalogueListProps): React
           {...t.products.noResults}
           action={{
             label: t.products.showAll,
-            onPress: () => narrow({ query: "", filter: "all" }),
+            onPress: () => narrow(EVERYTHING),
             testID: "show-all",
           }}
         />

@@ -11,7 +11,7 @@ import { RATE } from "../../../i18n/numberRules";
 import { parseNumber } from "../../../i18n/parseNumber";
 import type { Breakdown } from "../../../pricing/breakdown";
 import { toBasisPoints } from "../../../pricing/units";
-import { discounted } from "../../../pricing/whatIf";
+import { discounted, lowerPriceAdvice } from "../../../pricing/whatIf";
 
 interface DiscountCardProps {
   full: Breakdown;
@@ -22,6 +22,7 @@ export function DiscountCard({ full }: DiscountCardProps): ReactNode {
   const [text, setText] = useState("10");
   const percent = parseNumber(text, RATE).value;
   const discount = percent === undefined ? null : discounted(full, toBasisPoints(percent));
+  const advice = discount && lowerPriceAdvice(discount.result);
   const prompt =
     percent === undefined ? t.result.checkField(t.whatIf.discount) : t.whatIf.nothingLeft;
 
@@ -56,6 +57,11 @@ export function DiscountCard({ full }: DiscountCardProps): ReactNode {
                 ? t.whatIf.noVolume
                 : t.whatIf.extraSales(discount.extraSales)}
             </Text>
+            {advice && (
+              <Text variant="strongCaption" tone="attention">
+                {t.advice.text(advice.better, discount.result, advice.feeStepsAt)}
+              </Text>
+            )}
           </Band>
         </>
       )}

@@ -1,3 +1,4 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { View } from "react-native";
@@ -7,6 +8,7 @@ import { Card } from "../../../components/Card";
 import { NumberField } from "../../../components/form/fields";
 import { Tag } from "../../../components/Tag";
 import { Caption, Text } from "../../../components/Text";
+import { TextLink } from "../../../components/TextLink";
 import { useTexts } from "../../../i18n";
 import { formatHourly, formatHours, formatMoney } from "../../../i18n/format";
 import { HOURS } from "../../../i18n/numberRules";
@@ -43,6 +45,7 @@ function PersonHours({ control, index, person, team }: PersonHoursProps): ReactN
         rule={HOURS}
         label={person.name}
         labelAt="side"
+        narrow
         hint={line}
       />
     );
@@ -68,6 +71,7 @@ interface HoursCardProps {
 
 export function HoursCard({ control, entries }: HoursCardProps): ReactNode {
   const t = useTexts();
+  const navigation = useNavigation();
   const people = useData("collaborators");
   const hasOverhead = useSetting("serviceOverhead") > 0;
   const team = capacityOf(people);
@@ -77,6 +81,14 @@ export function HoursCard({ control, entries }: HoursCardProps): ReactNode {
         <Text tone="secondaryText">
           {people.length === 0 ? t.projects.noTeam : t.team.nobodyActive}
         </Text>
+      )}
+      {people.length === 0 && (
+        <TextLink
+          label={t.collaborator.newTitle}
+          icon="chevron-forward"
+          onPress={() => navigation.dispatch(StackActions.replace("CollaboratorForm"))}
+          testID="collaborator-new"
+        />
       )}
       {entries.map(({ collaboratorId }, index) => {
         const person = findById(people, collaboratorId);

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useRef } from "react";
 
 import { NumberField, TextField } from "../../../components/form/fields";
 import { AS_EDIT, useEditor } from "../../../components/form/useEditor";
@@ -7,14 +7,14 @@ import { Screen } from "../../../components/screen/Screen";
 import { Caption } from "../../../components/Text";
 import { useTexts } from "../../../i18n";
 import { tidyNumber } from "../../../i18n/format";
-import { MONEY, RATE, REQUIRED_RATE } from "../../../i18n/numberRules";
+import { RATE, REQUIRED_RATE } from "../../../i18n/numberRules";
 import { parseNumber } from "../../../i18n/parseNumber";
 import { reply } from "../../../navigation/reply";
 import type { ScreenProps } from "../../../navigation/routes";
 import {
   CHANNEL_TEMPLATES,
   templateBands,
-  templateFeePct,
+  withCommission,
 } from "../../../pricing/brazil/channelTemplates";
 import { saveChannel } from "../../../store/edits/settings";
 import { useActions } from "../../../store/hooks";
@@ -33,18 +33,17 @@ export function ChannelFormScreen({ route }: ScreenProps<"ChannelForm">): ReactN
   const { templateId, replyTo, deletable } = route.params;
   const { id, source } = useOpenedRecord(route.params, (data) => data.settings.channels);
   const template = templateId && { ...CHANNEL_TEMPLATES[templateId], ...t.templates[templateId] };
-  const commission = template?.commission;
+  const range = template?.commission;
+  const commission = source ? source.commissionPct : range?.usual;
+  const commissionInBands = useRef(commission ?? 0);
   const start = source ?? (template && { ...template, bands: templateBands(template) });
 
   const { control, getValues, setValue, save, finish, exitGuard } = useEditor({
     schema: () => channelFormSchema,
-    defaultValues: channelValues(
-      start?.name ?? "",
-      start?.bands ?? NO_FEES,
-      commission?.usual ?? 0,
-    ),
-    onSave({ name, bands }) {
-      const saved = commit(saveChannel({ id, name, bands, asOf: start?.asOf }));
+    defaultValues: channelValues(start?.name ?? "", start?.bands ?? NO_FEES, commission ?? 0),
+    onSave({ name, bands, commission: typed }) {
+      const commissionPct = commission === undefined ? undefined : typed;
+      const saved = commit(saveChannel({ id, name, bands, asOf: start?.asOf, commissionPct }));
       if (saved) reply(replyTo, id);
       return saved;
     },
@@ -52,15 +51,18 @@ export function ChannelFormScreen({ route }: ScreenProps<"ChannelForm">): ReactN
 
   function applyCommission(text: string): void {
     const percent = parseNumber(text, REQUIRED_RATE).value;
-    if (!template || percent === undefined) return;
+    if (percent === undefined) return;
     getValues("bands").forEach((band, index) => {
-      const from = parseNumber(band.from, MONEY).value ?? Infinity;
+      // A half-typed commission may have taken a band past 100% for a moment.
+      const feePct = parseNumber(band.feePct, { ...RATE, max: Infinity }).value;
+      if (feePct === undefined) return;
       setValue(
         `bands.${index}.feePct`,
-        tidyNumber(templateFeePct(template, from, percent), RATE),
+        tidyNumber(withCommission(feePct, commissionInBands.current, percent), RATE),
         AS_EDIT,
       );
     });
+    commissionInBands.current = percent;
   }
 
   return (
@@ -79,15 +81,15 @@ export function ChannelFormScreen({ route }: ScreenProps<"ChannelForm">): ReactN
         />
       )}
       <TextField control={control} name="name" label={t.common.name} autoFocus={!start} />
-      {commission && (
+      {commission !== undefined && (
         <NumberField
           control={control}
           name="commission"
           rule={REQUIRED_RATE}
           label={t.channels.commission}
-          hint={t.channels.commissionHint(commission.lowest, commission.highest)}
+          hint={`${range ? t.channels.commissionRange(range.lowest, range.highest) : ""} ${t.channels.commissionHint}`.trim()}
           onEdited={applyCommission}
-          autoFocus
+          autoFocus={!source}
         />
       )}
       {source && <Caption>{t.channels.editEffect}</Caption>}
