@@ -38,7 +38,7 @@ const config: ExpoConfig = {
       backgroundColor: "#2E7D32",
     },
   },
-  web: { output: "single", lang: "pt-BR", favicon: "./assets/favicon.png" },
+  web: { output: "single", lang: "pt-BR" },
   plugins: [
     "expo-font",
     ["expo-localization", { supportedLocales: ["pt-BR", "en"] }],

@@ -8,7 +8,7 @@ module.exports = {
   ...config,
   name: `${config.name} (sample)`,
   icon: path.join("..", config.icon),
-  web: { ...config.web, favicon: path.join("..", config.web.favicon) },
+  web: { ...config.web, favicon: path.join("..", config.icon) },
   android: { ...config.android, adaptiveIcon: undefined },
   plugins: [],
 };

@@ -1,5 +1,6 @@
-// Draws the app's mark, a leaf whose vein is a rising line, into assets/.
+// Draws the app's mark, a leaf whose vein is a rising line, into assets/ and the web page.
 import { test } from "@playwright/test";
+import { readFileSync, writeFileSync } from "node:fs";
 
 import { colorsByScheme } from "../src/theme/tokens/roles";
 
@@ -7,12 +8,20 @@ const { light, dark } = colorsByScheme;
 
 const ICONS = [
   { file: "icon", size: 1024, ink: light.onAccent, scale: 0.74, ground: light.accent },
-  { file: "favicon", size: 64, ink: light.onAccent, scale: 0.86, ground: light.accent, corner: 22 },
+  { file: "favicon", size: 48, ink: light.onAccent, scale: 0.86, ground: light.accent, corner: 22 },
   // Launchers crop an adaptive icon to as little as its middle 61%.
   { file: "adaptive-icon", size: 1024, ink: light.onAccent, scale: 0.5 },
   { file: "splash", size: 512, ink: light.accent, scale: 0.7 },
   { file: "splash-dark", size: 512, ink: dark.accent, scale: 0.7 },
 ];
+
+function embedInPage(png) {
+  const html = readFileSync("public/index.html", "utf8");
+  writeFileSync(
+    "public/index.html",
+    html.replace(/base64,[^"]*/, `base64,${png.toString("base64")}`),
+  );
+}
 
 for (const { file, size, ink, scale, ground = "none", corner = 0 } of ICONS) {
   test(file, async ({ page }) => {
@@ -32,6 +41,8 @@ for (const { file, size, ink, scale, ground = "none", corner = 0 } of ICONS) {
           </g>
         </svg>
       </body>`);
-    await page.screenshot({ path: `assets/${file}.png`, omitBackground: true });
+    const png = await page.screenshot({ omitBackground: true });
+    if (file === "favicon") embedInPage(png);
+    else writeFileSync(`assets/${file}.png`, png);
   });
 }

@@ -22,13 +22,13 @@ export class AppDriver {
 
   /** Opens the app on a device that holds `data`. Strings are stored as they are. */
   async open(data = {}) {
-    await this.page.goto("/metadata.json");
     await this.store(data);
     await this.page.goto("/");
     await this.get("product-new").waitFor();
   }
 
-  store(data) {
+  async store(data) {
+    await this.showPage("");
     const items = Object.entries(data).map(([key, value]) => [
       key,
       typeof value === "string" ? value : JSON.stringify(value),
@@ -37,6 +37,14 @@ export class AppDriver {
       (entries) => entries.forEach(([key, text]) => localStorage.setItem(key, text)),
       items,
     );
+  }
+
+  /** Shows a page of the test's own, on the app's origin. */
+  async showPage(html) {
+    const body = `<!doctype html><link rel="icon" href="data:,">${html}`;
+    await this.page.route("/blank", (route) => route.fulfill({ contentType: "text/html", body }));
+    await this.page.goto("/blank");
+    await this.page.unroute("/blank");
   }
 
   stored(key) {
