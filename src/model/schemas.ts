@@ -111,7 +111,7 @@ export const materialSchema = z.object({
   archived: flag,
 });
 
-export const meiRowSchema = z.object({ activity: id, monthlyDas: amount });
+const meiRowSchema = z.object({ activity: id, monthlyDas: amount });
 
 export const settingsSchema = z.object({
   schemaVersion: z.int().check(z.gte(1)),

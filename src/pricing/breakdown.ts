@@ -36,7 +36,7 @@ export interface Line {
   share: Permille;
 }
 
-export function shareOf(amount: Exact, price: Cents): Permille {
+function shareOf(amount: Exact, price: Cents): Permille {
   return roundNearest(scale(amount, 1000, price));
 }
 

@@ -46,7 +46,7 @@ export function compare(a: Exact, b: Exact): number {
   return Math.sign(Number(a.top * b.bottom - b.top * a.bottom));
 }
 
-export function roundDown({ top, bottom }: Exact): number {
+function roundDown({ top, bottom }: Exact): number {
   return Number(top % bottom < 0n ? top / bottom - 1n : top / bottom);
 }
 

@@ -5,7 +5,7 @@ import { type Colors, colorsByScheme, type Scheme } from "./tokens/roles";
 import { space } from "./tokens/scales";
 import { scaledWidth } from "./tokens/typography";
 
-export { type Colors, radius, type Scheme, size, type Tint } from "./tokens/roles";
+export { type Colors, radius, size, type Tint } from "./tokens/roles";
 export { space };
 
 export const SchemeContext = createContext<Scheme>("light");

@@ -94,6 +94,7 @@ export function Field(props: FieldProps): ReactNode {
   }
 
   const beside = labelAt === "side";
+  // Kept apart from the hint, which can change at every key.
   const sideLabel = <Text variant="heading">{label}</Text>;
   return (
     <View ref={frame} collapsable={false} style={styles.field}>

@@ -27,7 +27,7 @@ const ROLES = {
 } satisfies Record<string, TextRole>;
 
 export type TextVariant = keyof typeof ROLES;
-export const TEXT_ROLES: Record<TextVariant, TextRole> = ROLES;
+const TEXT_ROLES: Record<TextVariant, TextRole> = ROLES;
 
 export const MAX_TEXT_SCALE = 2;
 export const PINNED_TEXT_SCALE = 1.3;
