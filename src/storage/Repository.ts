@@ -1,3 +1,4 @@
+import { applyChange } from "./applyChange";
 import { type Backup, readBackup } from "./backupCode";
 import { exceededLimit } from "./checkLimits";
 import { DATA_KEYS, RESTORE_KEY, setAsideKey } from "./keys";
@@ -66,10 +67,12 @@ export class Repository {
   }
 
   /** Takes the change into memory at once, and queues its write. */
-  save(next: AppData): Refusal | null {
-    const refusal = this.status.newerVersion ? "newerVersion" : exceededLimit(this.data, next);
+  save(edited: AppData): Refusal | null {
+    const { data } = this;
+    const next = applyChange(data, data, edited);
+    const refusal = this.status.newerVersion ? "newerVersion" : exceededLimit(data, next);
     if (refusal) return refusal;
-    for (const stored of this.keys) stored.change(next[stored.key]);
+    for (const stored of this.keys) stored.change(edited[stored.key], next[stored.key]);
     this.publish();
     void this.enqueue(() => this.sync("changes"));
     return null;

@@ -1,10 +1,8 @@
-import { dequal } from "dequal/lite";
-
 import { applyChange } from "./applyChange";
-import { byteLength } from "./checkLimits";
 import { setAsideKey } from "./keys";
 import type { KeyValueStorage } from "./keyValueStorage";
 import { salvageText } from "./salvage";
+import { serialise, sized, type SizedText } from "./serialise";
 import { EMPTY_DATA } from "../model/defaults";
 import { MAX_KEY_BYTES } from "../model/limits";
 import type { AppData, DataKey } from "../model/types";
@@ -36,11 +34,11 @@ export class StoredKey {
     return this.pending.length > 0;
   }
 
-  change(after: Value): void {
-    const before = this.value;
-    if (dequal(before, after)) return;
-    this.pending.push({ before, after });
-    this.value = applyChange(before, before, after);
+  /** `after` is the value as it was edited, and `result` is that change applied to the current value. */
+  change(after: Value, result: Value): void {
+    if (result === this.value) return;
+    this.pending.push({ before: this.value, after });
+    this.value = result;
   }
 
   dropPending(): void {
@@ -80,11 +78,11 @@ export class StoredKey {
     if (this.damage && !mayRepair) throw new Error(`${this.key} holds unfamiliar data`);
     if (this.damage) await this.putAside(this.damage);
     const written = this.pending.length;
-    const text = JSON.stringify(this.value);
-    await this.replaceText(this.key, this.lastText, text);
+    const json = serialise(this.value);
+    await this.setReadable(this.key, json);
     this.pending.splice(0, written);
     this.damage = null;
-    this.lastText = text;
+    this.lastText = json.text;
   }
 
   async readSetAside(): Promise<void> {
@@ -95,18 +93,14 @@ export class StoredKey {
     await this.readSetAside();
     if (this.setAside?.endsWith(damage)) return;
     const text = this.setAside ? `${this.setAside}\n\n${damage}` : damage;
-    await this.replaceText(setAsideKey(this.key), this.lastText, text);
+    await this.setReadable(setAsideKey(this.key), sized(text));
     this.setAside = text;
   }
 
-  /** `readable` has just been read, so nothing up to its size is too large to read back. */
-  private replaceText(
-    key: string,
-    readable: string | null | undefined,
-    text: string,
-  ): Promise<void> {
-    const size = byteLength(text);
-    if (size > MAX_KEY_BYTES && size > byteLength(readable ?? "")) throw new KeyFullError(key);
+  /** Refuses text that might not read back: over the limit, and larger than what was just read. */
+  private setReadable(key: string, { text, bytes }: SizedText): Promise<void> {
+    if (bytes > MAX_KEY_BYTES && bytes > sized(this.lastText ?? "").bytes)
+      throw new KeyFullError(key);
     return this.storage.setItem(key, text);
   }
 }

@@ -1,20 +1,13 @@
 import * as z from "zod/mini";
 
 import { DATA_KEYS } from "./keys";
+import { serialise } from "./serialise";
 import { type Limit, MAX_KEY_BYTES, MAX_RECORDS, MAX_TOTAL_BYTES } from "../model/limits";
 import { countOf, LIST_NAMES } from "../model/records";
 import { ITEM_SCHEMAS, settingsSchema } from "../model/schemas";
 import type { AppData } from "../model/types";
 
-export const byteLength = (text: string): number => new TextEncoder().encode(text).length;
-
-const sizes = new WeakMap<object, number>();
-
-function storedSize(value: object): number {
-  const size = sizes.get(value) ?? byteLength(JSON.stringify(value));
-  sizes.set(value, size);
-  return size;
-}
+const storedSize = (value: object): number => serialise(value).bytes;
 
 const totalSize = (data: AppData): number =>
   DATA_KEYS.reduce((total, key) => total + storedSize(data[key]), 0);
