@@ -65,9 +65,9 @@ export class StoredKey {
   async read(): Promise<void> {
     const text = await this.storage.getItem(this.key);
     if (text === this.lastText) return;
-    const { value, damage } = salvageText(this.key, text);
-    // When nothing under the key is usable any more, the copy in memory is the best there is.
-    if (!this.hasLoaded || !damage || damage !== text) this.rebase(value);
+    const { value, damage, shapeless } = salvageText(this.key, text);
+    // Shapeless text cannot tell what the key held, so a copy in memory is the best there is.
+    if (!(shapeless && this.hasLoaded)) this.rebase(value);
     this.damage = damage;
     this.lastText = text;
   }

@@ -9,6 +9,8 @@ export interface Salvaged<Value> {
   value: Value;
   /** The text of whatever could not be used. */
   damage: string | null;
+  /** It was not even the list or the object that the key holds. */
+  shapeless?: boolean;
 }
 
 /** Valid parts are kept as they were stored, with any fields unknown to this version. */
@@ -55,7 +57,8 @@ export function salvageValue<Key extends DataKey>(
   if (key === "settings") sorted = isFields(stored) ? sortSettings(stored) : undefined;
   else if (Array.isArray(stored)) sorted = sortItems(stored, key);
 
-  if (!sorted) return { value: EMPTY_DATA[key], damage: JSON.stringify(stored ?? null) };
+  if (!sorted)
+    return { value: EMPTY_DATA[key], damage: JSON.stringify(stored ?? null), shapeless: true };
   const damage = isEmpty(sorted.invalid) ? null : JSON.stringify(sorted.invalid);
   return { value: sorted.valid as AppData[Key], damage };
 }
@@ -69,6 +72,6 @@ export function salvageText<Key extends DataKey>(
   try {
     return salvageValue(key, JSON.parse(text));
   } catch {
-    return { value: EMPTY_DATA[key], damage: text };
+    return { value: EMPTY_DATA[key], damage: text, shapeless: true };
   }
 }
