@@ -12,9 +12,7 @@ interface FieldRowProps {
 export function FieldRow({ children }: FieldRowProps): ReactNode {
   return (
     <View style={styles.row}>
-      {Children.map(children, (child) => (
-        <View style={styles.cell}>{child}</View>
-      ))}
+      {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
     </View>
   );
 }
