@@ -17,3 +17,10 @@ export function findById<Item extends Identified>(
   }
   return index.get(id) as Item | undefined;
 }
+
+/** The channels or materials that are still on offer. */
+export function withoutArchived<Item extends { archived?: boolean }>(
+  list: readonly Item[],
+): Item[] {
+  return list.filter((item) => !item.archived);
+}

@@ -1,7 +1,8 @@
 import { nanoid } from "nanoid/non-secure";
 
 import { type ListName, MAX_NAME_LENGTH, MAX_RECORDS } from "./limits";
-import type { AppData, Collaborator } from "./types";
+import { withoutArchived } from "./lookup";
+import type { AppData, Channel, Collaborator, Material } from "./types";
 
 export const LIST_NAMES = Object.keys(MAX_RECORDS) as ListName[];
 
@@ -11,7 +12,7 @@ export const timestamp = (): string => new Date().toISOString();
 /** Archived items do not count. */
 export function countOf(data: AppData, name: ListName): number {
   if (name !== "channels" && name !== "materials") return data[name].length;
-  return data.settings[name].filter((item) => !item.archived).length;
+  return withoutArchived<Channel | Material>(data.settings[name]).length;
 }
 
 export const compareText = (a: string, b: string): number => Number(a > b) - Number(a < b);

@@ -2,7 +2,7 @@ import { type Breakdown, breakDown } from "./breakdown";
 import { productSale } from "./product";
 import { type Outcome, priceForMargin } from "./solver";
 import { toBasisPoints, toCents } from "./units";
-import { findById } from "../model/lookup";
+import { findById, withoutArchived } from "../model/lookup";
 import type { Channel, ProductInputs, ProductSettings } from "../model/types";
 
 export interface ChannelOffer {
@@ -16,7 +16,7 @@ export interface ChannelOffer {
 /** The product on each channel, the most profitable first. */
 export function compareChannels(product: ProductInputs, settings: ProductSettings): ChannelOffer[] {
   const current = findById(settings.channels, product.channelId);
-  const others = settings.channels.filter((channel) => channel !== current && !channel.archived);
+  const others = withoutArchived(settings.channels).filter((channel) => channel !== current);
   return [current, ...others]
     .map((channel) => {
       const sale = productSale({ ...product, channelId: channel?.id }, settings);

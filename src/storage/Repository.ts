@@ -3,6 +3,7 @@ import { type Backup, readBackup } from "./backupCode";
 import { exceededLimit } from "./checkLimits";
 import { DATA_KEYS, RESTORE_KEY, setAsideKey } from "./keys";
 import type { KeyValueStorage } from "./keyValueStorage";
+import { serialise } from "./serialise";
 import { KeyFullError, StoredKey } from "./StoredKey";
 import { EMPTY_DATA, SCHEMA_VERSION } from "../model/defaults";
 import type { Limit } from "../model/limits";
@@ -179,7 +180,7 @@ export class Repository {
         // The old data goes first, to make room.
         await this.removeInOrder(DATA_KEYS);
         for (const key of DATA_KEYS)
-          await this.storage.setItem(key, JSON.stringify(backup.data[key]));
+          await this.storage.setItem(key, serialise(backup.data[key]).text);
       }
       await this.storage.removeItem(RESTORE_KEY);
     }

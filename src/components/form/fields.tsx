@@ -1,10 +1,9 @@
 import type { ReactNode } from "react";
 import { type Control, type FieldPath, type FieldValues, useController } from "react-hook-form";
 
-import { type Texts, useTexts } from "../../i18n";
+import { useTexts } from "../../i18n";
 import { Choices, type ChoicesProps } from "../Choices";
 import { Field, type FieldProps } from "./Field";
-import { FieldError } from "./FieldError";
 import { NumberInput, type NumberInputProps } from "./NumberInput";
 import type { FormProblem } from "./schema";
 
@@ -23,9 +22,6 @@ type Bound<Props> = Omit<
 
 const testIdOf = (name: string): string => `field-${name.split(".").at(-1)}`;
 
-const messageFor = (problem: string | undefined, t: Texts): string | undefined =>
-  t.formProblems[problem as FormProblem];
-
 function useBoundText<Values extends FieldValues, Output>(
   { control, name }: Binding<Values, Output>,
   onEdited: ((text: string) => void) | undefined,
@@ -42,7 +38,7 @@ function useBoundText<Values extends FieldValues, Output>(
       onChange(text);
       onEdited?.(text);
     },
-    error: messageFor(fieldState.error?.message, t),
+    error: t.formProblems[fieldState.error?.message as FormProblem],
     invalid: fieldState.invalid,
     testID: testIdOf(name),
   };
@@ -79,19 +75,12 @@ export function ChoiceField<Values extends FieldValues, Output, Value extends st
   beforeChange,
   ...props
 }: Binding<Values, Output> & ChoiceFieldProps<Value>): ReactNode {
-  const t = useTexts();
-  const { field, fieldState } = useController({ control, name });
-  const { value, onChange } = field;
+  const { value, onChange } = useController({ control, name }).field;
 
   function choose(option: Value): void {
     beforeChange?.(option);
     onChange(option);
   }
 
-  return (
-    <>
-      <Choices {...props} value={value} onChange={choose} />
-      <FieldError message={messageFor(fieldState.error?.message, t)} />
-    </>
-  );
+  return <Choices {...props} value={value} onChange={choose} />;
 }

@@ -31,7 +31,7 @@ export function PriceSummary({ name, detail, result, note }: PriceSummaryProps):
       </View>
       <View style={layout.wrap}>
         {result && <HealthBadge health={result.health} />}
-        <Caption style={styles.margin}>
+        <Caption style={layout.grow}>
           {result ? `${t.result.margin} ${formatShare(result.margin)}` : t.result.noPrice}
         </Caption>
         {note}
@@ -42,5 +42,4 @@ export function PriceSummary({ name, detail, result, note }: PriceSummaryProps):
 
 const styles = StyleSheet.create({
   summary: { flexGrow: 1, flexShrink: 1, gap: space.sm },
-  margin: { flexGrow: 1 },
 });

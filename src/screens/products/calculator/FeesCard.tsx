@@ -11,7 +11,7 @@ import { Caption, Text } from "../../../components/Text";
 import { TextLink } from "../../../components/TextLink";
 import { useTexts } from "../../../i18n";
 import { formatFee } from "../../../i18n/format";
-import { findById } from "../../../model/lookup";
+import { findById, withoutArchived } from "../../../model/lookup";
 import { useReply } from "../../../navigation/reply";
 import { productSale } from "../../../pricing/product";
 import { bandAt, topOfBand } from "../../../pricing/sale";
@@ -45,7 +45,7 @@ export function FeesCard({ form }: FormPartProps): ReactNode {
   }).field;
   const replyTo = useReply<string>(onChange);
 
-  const offered = channels.filter((channel) => !channel.archived).map((channel) => channel.id);
+  const offered = withoutArchived(channels).map((channel) => channel.id);
   const edit = offered.includes(channelId) && (
     <TextLink
       label={t.channels.editFees}

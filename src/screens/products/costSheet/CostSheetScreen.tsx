@@ -14,6 +14,7 @@ import { Screen } from "../../../components/screen/Screen";
 import { Text } from "../../../components/Text";
 import { useTexts } from "../../../i18n";
 import { MINUTES, MONEY, QUANTITY } from "../../../i18n/numberRules";
+import { withoutArchived } from "../../../model/lookup";
 import type { CostSheet, Material } from "../../../model/types";
 import { reply, useReply } from "../../../navigation/reply";
 import type { ScreenProps } from "../../../navigation/routes";
@@ -27,7 +28,7 @@ export function CostSheetScreen({ route, navigation }: ScreenProps<"CostSheet">)
   const confirm = useConfirm();
   const { commit } = useActions();
   const { sheet, replyTo } = route.params;
-  const hasMaterials = useSetting("materials").some((material) => !material.archived);
+  const hasMaterials = withoutArchived(useSetting("materials")).length > 0;
   const [hourlyPay] = useState(useSetting("lastHourlyPay"));
 
   function handOver(next: CostSheet): boolean {

@@ -6,12 +6,13 @@ import { Collection } from "../../../components/list/Collection";
 import { ItemList } from "../../../components/list/ItemList";
 import { Screen } from "../../../components/screen/Screen";
 import { useTexts } from "../../../i18n";
+import { withoutArchived } from "../../../model/lookup";
 import type { ScreenProps } from "../../../navigation/routes";
 import { useSetting } from "../../../store/hooks";
 
 export function ChannelListScreen({ navigation }: ScreenProps<"Channels">): ReactNode {
   const t = useTexts();
-  const channels = useSetting("channels").filter((channel) => !channel.archived);
+  const channels = withoutArchived(useSetting("channels"));
   return (
     <Screen title={t.channels.title} scrolls={false}>
       <Collection

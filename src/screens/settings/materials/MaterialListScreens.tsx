@@ -9,6 +9,7 @@ import { ItemList } from "../../../components/list/ItemList";
 import { Screen } from "../../../components/screen/Screen";
 import { useTexts } from "../../../i18n";
 import { foldText, sortByName, wordMatcher } from "../../../i18n/search";
+import { withoutArchived } from "../../../model/lookup";
 import type { Material } from "../../../model/types";
 import { reply } from "../../../navigation/reply";
 import type { ScreenProps } from "../../../navigation/routes";
@@ -16,7 +17,7 @@ import { useSetting } from "../../../store/hooks";
 import { layout } from "../../../theme";
 
 function useSearchableMaterials(): { material: Material; searchText: string }[] {
-  const offered = useSetting("materials").filter((material) => !material.archived);
+  const offered = withoutArchived(useSetting("materials"));
   return sortByName(offered, (material) => material.name).map((material) => ({
     material,
     searchText: foldText(material.name),
@@ -98,8 +99,8 @@ export function MaterialPickerScreen({
 
   function pick(material: Material): void {
     if (!navigation.isFocused()) return;
-    navigation.goBack();
     reply(replyTo, material);
+    navigation.goBack();
   }
 
   return (
